@@ -1,0 +1,67 @@
+import pg from 'pg';
+import {can} from '../../../common/roles.js';
+import {openEmbeddedDriver} from './embedded/index.js';
+import {migrate} from './migrate.js';
+import {openServerDriver} from './server.js';
+
+// Every statement of a read sees the same moment: before an import, or after it.
+const beginning = ({readOnly}) =>
+  `begin ${readOnly ? 'isolation level repeatable read read only' : ''};
+   set local jit = off;`;
+
+const restrictionTo = user =>
+  `set local role ${can(user, 'viewCost') ? 'sales_staff' : 'sales_rep'};
+   set local app.user_id = ${pg.escapeLiteral(user.id)};`;
+
+async function transact(driver, opening, user, work) {
+  const {query, exec, copyIn, release} = await driver.connect();
+  const rows = async (sql, params) => (await query(sql, params)).rows;
+  const one = async (sql, params) => (await rows(sql, params))[0] ?? null;
+  let isBroken = false;
+  try {
+    await exec(opening);
+    const result = await work({user, query, rows, one, exec, copyIn});
+    await exec('commit');
+    return result;
+  } catch (error) {
+    await exec('rollback').catch(() => {
+      isBroken = true;
+    });
+    throw error;
+  } finally {
+    release(isBroken);
+  }
+}
+
+// Work gets a transaction, and must not open another inside it: the embedded
+// database has one connection, and would wait for itself.
+export async function openDatabase({databaseUrl, dataDir}, options = {}) {
+  const driver = databaseUrl
+    ? openServerDriver(databaseUrl)
+    : await openEmbeddedDriver(dataDir, options);
+  const db = {
+    // Under the policies, as a request must be.
+    asUser: (user, work, {readOnly = true} = {}) =>
+      transact(driver, beginning({readOnly}) + restrictionTo(user), user, work),
+    // Past the policies: for accounts, imports and commands only.
+    asOwner: (work, {readOnly = false} = {}) =>
+      transact(driver, beginning({readOnly}), null, work),
+    // One statement past the policies, without a transaction's round trips.
+    async ownerRows(sql, params) {
+      const connection = await driver.connect();
+      try {
+        return (await connection.query(sql, params)).rows;
+      } finally {
+        connection.release();
+      }
+    },
+    close: () => driver.close(),
+  };
+  try {
+    await db.asOwner(migrate);
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+  return db;
+}

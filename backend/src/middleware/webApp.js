@@ -1,0 +1,23 @@
+import {fileURLToPath} from 'node:url';
+import express from 'express';
+
+const BUILT_APP = fileURLToPath(new URL('../../web/', import.meta.url));
+
+export function webApp({settings}) {
+  const root = settings.webDir ?? BUILT_APP;
+  const router = express.Router();
+  router.get('/', (req, res) => res.redirect('/app/'));
+  // Built files carry their content's hash in their names.
+  router.use(
+    '/app/assets',
+    express.static(`${root}/assets`, {
+      fallthrough: false,
+      setHeaders: res =>
+        res.set('Cache-Control', 'public, max-age=31536000, immutable'),
+    }),
+  );
+  router.use('/app', express.static(root));
+  // Every screen's address loads the app, so that it survives a reload.
+  router.get('/app/*screen', (req, res) => res.sendFile('index.html', {root}));
+  return router;
+}

@@ -1,0 +1,18 @@
+import {accountRoutes} from './accounts.js';
+import {exportRoutes} from './exports.js';
+import {healthRoutes} from './health.js';
+import {importRoutes} from './imports.js';
+import {reportRoutes} from './reports.js';
+import {savedViewRoutes} from './savedViews.js';
+import {teamRoutes} from './team.js';
+
+// Each is {method, path, access, handle}: see middleware/guard.js for `access`.
+export const ROUTES = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...reportRoutes,
+  ...teamRoutes,
+  ...savedViewRoutes,
+  ...exportRoutes,
+  ...importRoutes,
+];
