@@ -1,10 +1,7 @@
-import {fileURLToPath} from 'node:url';
 import express from 'express';
 
-const BUILT_APP = fileURLToPath(new URL('../../web/', import.meta.url));
-
 export function webApp({settings}) {
-  const root = settings.webDir ?? BUILT_APP;
+  const root = settings.webDir;
   const router = express.Router();
   router.get('/', (req, res) => res.redirect('/app/'));
   // Built files carry their content's hash in their names.
