@@ -1,5 +1,6 @@
 import {takeLock} from '../database/locks.js';
 import {rebuildTouchedBlocks} from './lineBlocks.js';
+import {derivePlacements} from './placements.js';
 
 // Whatever changes invoices does so between beginSalesChange and
 // finishSalesChange, in one owner's transaction, and notes what it touches.
@@ -43,6 +44,7 @@ async function refreshWhoInvoicedWhat(tx) {
 export async function finishSalesChange(tx, {source, refreshedAt}) {
   await tx.exec(`analyze touched_invoices, invoices, lines, customers, items`);
   await rebuildTouchedBlocks(tx);
+  await derivePlacements(tx);
   await refreshWhoInvoicedWhat(tx);
   await tx.query(
     `update sales_status set
