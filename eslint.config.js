@@ -22,17 +22,17 @@ export default [
     ],
   },
   js.configs.recommended,
-  ...reactNative
-    .filter(config => !config.files?.some(files => files.includes('.ts')))
-    .map(config => ({files: ['client/**/*.js'], ...config}))
-    .map(config => ({
-      ...config,
-      files: config.files.map(files => ['client/**', files]),
-    })),
+  // Its other parts are for Flow and TypeScript.
+  {
+    ...reactNative.find(config => config.plugins?.react),
+    files: ['client/**/*.js'],
+  },
+  {
+    files: ['client/**/*.js'],
+    languageOptions: {parserOptions: {ecmaFeatures: {jsx: true}}},
+  },
   {
     rules: {
-      'ft-flow/define-flow-type': 'off',
-      'ft-flow/use-flow-type': 'off',
       curly: 'error',
       eqeqeq: 'error',
       'no-shadow': 'error',

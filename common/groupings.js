@@ -1,5 +1,6 @@
 // `table` holds a grouping's codes and names, and `none` labels the row of
 // lines that have no such code. Months come from the calendar instead.
+// A line has its brand `through` its item, so a new brand applies to all history.
 export const GROUPINGS = {
   customer: {
     label: 'Customer',
@@ -12,6 +13,7 @@ export const GROUPINGS = {
     label: 'Brand',
     plural: 'Brands',
     table: 'brands',
+    through: 'item',
     none: '(No brand)',
   },
   rep: {label: 'Rep', plural: 'Reps', table: 'reps', none: '(No rep)'},

@@ -1,0 +1,69 @@
+import {UserError} from '../../errors.js';
+
+// A place is where a line stands in the drill-down's order: newest day first,
+// then the later invoice, then the invoice's own order. A cursor is a place,
+// so it stays good when an import changes the lines around it.
+const PLACE_FIELDS = ['month', 'day', 'invoice', 'position'];
+
+const comparePlaces = (a, b) =>
+  b.month - a.month ||
+  b.day - a.day ||
+  b.invoice - a.invoice ||
+  a.position - b.position;
+
+const toCursor = place => PLACE_FIELDS.map(field => place[field]).join('.');
+
+function fromCursor(cursor) {
+  if (!/^\d{5}\.\d{1,2}\.\d{1,10}\.\d{1,10}$/.test(cursor)) {
+    throw new UserError('cursor must be the nextCursor of an earlier page', {
+      field: 'cursor',
+    });
+  }
+  const numbers = cursor.split('.').map(Number);
+  return Object.fromEntries(
+    PLACE_FIELDS.map((field, at) => [field, numbers[at]]),
+  );
+}
+
+function placesOnDay(slices, day) {
+  const places = [];
+  for (const {block, lines, start, end} of slices) {
+    const {month, dayEnds, columns} = block;
+    let at = end - 1;
+    while (at >= start && lines[at] >= dayEnds[day]) {
+      at -= 1;
+    }
+    for (; at >= start && lines[at] >= dayEnds[day - 1]; at -= 1) {
+      const invoice = columns.invoice[lines[at]];
+      places.push({month, day, invoice, position: columns.position[lines[at]]});
+    }
+  }
+  return places;
+}
+
+function* placesAfter(slices, after) {
+  const months = [...new Set(slices.map(({block}) => block.month))]
+    .filter(month => month <= after.month)
+    .sort((a, b) => b - a);
+  for (const month of months) {
+    const ofMonth = slices.filter(({block}) => block.month === month);
+    const lastDay = month === after.month ? Math.min(after.day, 31) : 31;
+    for (let day = lastDay; day >= 1; day -= 1) {
+      yield* placesOnDay(ofMonth, day)
+        .filter(place => comparePlaces(place, after) > 0)
+        .sort(comparePlaces);
+    }
+  }
+}
+
+export function findPage(slices, cursor, pageSize) {
+  const after = cursor ? fromCursor(cursor) : {month: Infinity};
+  const places = [];
+  for (const place of placesAfter(slices, after)) {
+    if (places.length === pageSize) {
+      return {places, nextCursor: toCursor(places.at(-1))};
+    }
+    places.push(place);
+  }
+  return {places, nextCursor: null};
+}
