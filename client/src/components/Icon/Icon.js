@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {RADIUS} from '../../constants/theme';
+import {themedStyles, useColors} from '../../hooks/useTheme';
+
+export function Icon({name, size = 20, color = 'ink', style}) {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useColors()[color]}
+      style={style}
+    />
+  );
+}
+
+// The coloured square that leads a row. `accent` is one of the solid colours.
+export function IconSquare({name, accent = 'blue'}) {
+  const backgroundColor = useColors().solid[accent];
+  return (
+    <View style={[useStyles().square, {backgroundColor}]}>
+      <Icon name={name} color="onSolid" />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  square: {
+    width: 40,
+    height: 40,
+    borderRadius: RADIUS.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,3 @@
+export function ReportActions() {
+  return null;
+}

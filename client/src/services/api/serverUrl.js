@@ -1,0 +1,1 @@
+export {SERVER_URL} from '../../../server.config';

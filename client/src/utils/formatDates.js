@@ -1,0 +1,39 @@
+const DAY = {day: 'numeric', month: 'short', year: 'numeric'};
+
+export function dateFormats(timeZone, locale) {
+  // A calendar day is read and written in UTC, so no zone can move it.
+  const calendarFormat = options => {
+    const format = new Intl.DateTimeFormat(locale, {
+      ...options,
+      timeZone: 'UTC',
+    });
+    return day => format.format(new Date(`${day}T00:00:00Z`));
+  };
+  const monthFormat = options => {
+    const format = calendarFormat(options);
+    return month => format(`${month}-01`);
+  };
+  const day = calendarFormat(DAY);
+  const dayInYear = calendarFormat({day: 'numeric', month: 'short'});
+  const moment = new Intl.DateTimeFormat(locale, {
+    ...DAY,
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+  });
+
+  return {
+    day,
+    dayInYear,
+    month: monthFormat({month: 'short', year: 'numeric'}),
+    monthName: monthFormat({month: 'short'}),
+    dateTime: timestamp => moment.format(new Date(timestamp)),
+    period({from, to}) {
+      if (from === to) {
+        return day(from);
+      }
+      const sameYear = from.slice(0, 4) === to.slice(0, 4);
+      return `${(sameYear ? dayInYear : day)(from)} – ${day(to)}`;
+    },
+  };
+}

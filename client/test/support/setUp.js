@@ -1,0 +1,35 @@
+import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 15000});
+
+// The query cache's timers would keep Jest waiting after the last test.
+const unheld = timer => timer.unref?.() ?? timer;
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => unheld(setTimeout(callback, delay)),
+  setInterval: (callback, delay) => unheld(setInterval(callback, delay)),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+
+jest.mock('react-native-encrypted-storage', () => {
+  const items = new Map();
+  return {
+    getItem: jest.fn(async key => items.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => items.set(key, value)),
+    removeItem: jest.fn(async key => items.delete(key)),
+  };
+});
