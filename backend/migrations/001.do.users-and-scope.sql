@@ -34,8 +34,10 @@ create table users (
   rep_keys text[] not null default '{}',
   areas text[] not null default '{}',
   active boolean not null default true,
+  -- Null until the invitation is accepted.
   password_hash text,
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  last_sign_in_at timestamptz
 );
 
 alter table users enable row level security;
