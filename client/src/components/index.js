@@ -28,3 +28,8 @@ export {FitText} from './Text/FitText';
 export {Text} from './Text/Text';
 export {ToastHost, showToast} from './Toast/Toast';
 export {Touchable} from './Touchable/Touchable';
+export {CardSlice} from './Card/CardSlice';
+export {Bars} from './Chart/Bars';
+export {ColumnChart} from './Chart/ColumnChart';
+export {LegendItem} from './Chart/Legend';
+export {axisOf, shareOf, spanOf} from './Chart/scale';
