@@ -7,3 +7,7 @@ export const readSalesStatus = tx =>
       (select max((select max(day) from invoices where rep_id = reps.id))
        from reps) as "latestVisibleInvoiceDate"
     from sales_status`);
+
+// Changes with every change to the sales.
+export const readSalesVersion = async tx =>
+  (await tx.one('select version from sales_status')).version;

@@ -1,0 +1,78 @@
+import Joi from 'joi';
+import {EXPORT_FORMATS} from '../exportFormats.js';
+import {email, oneOf, text} from './fields.js';
+import {compareQuery, linesQuery, reportQuery} from './reports.js';
+import {teamQuery} from './team.js';
+
+export const MAX_RECIPIENTS = 10;
+const MAX_NOTE_LENGTH = 2000;
+
+// An export is always whole, so a screen's paging does not apply to it.
+const ignored = Joi.any().strip();
+
+const SPECS = {
+  report: reportQuery.keys({limit: ignored}),
+  compare: compareQuery,
+  lines: linesQuery.keys({cursor: ignored}),
+  team: teamQuery,
+};
+
+const kind = oneOf(SPECS).required();
+
+const spec = Joi.alternatives().conditional('.kind', {
+  switch: Object.entries(SPECS).map(([name, query]) => ({
+    is: name,
+    then: query.keys({kind}),
+  })),
+  otherwise: Joi.object({kind}).unknown(),
+});
+
+function withoutRepeats(addresses, helpers) {
+  const distinct = [...new Set(addresses)];
+  return distinct.length > MAX_RECIPIENTS
+    ? helpers.message(`An e-mail can have up to ${MAX_RECIPIENTS} recipients.`)
+    : distinct;
+}
+
+const recipients = Joi.array()
+  .items(
+    email.messages({
+      'string.email': '{{#value}} is not a valid e-mail address.',
+    }),
+  )
+  .custom(withoutRepeats);
+
+const note = text
+  .allow('')
+  .max(MAX_NOTE_LENGTH)
+  .messages({'string.max': 'A note can have up to {{#limit}} characters.'})
+  .empty(null)
+  .default('');
+
+export const exportRequest = Joi.object({
+  format: oneOf(EXPORT_FORMATS).required(),
+  spec: spec.required(),
+  recipients: recipients.empty(null).default([]),
+  note,
+});
+
+export const idempotencyKey = Joi.object({
+  key: text.max(200).empty('').default(null).label('Idempotency-Key'),
+});
+
+// The form's addresses are typed on one line.
+const AddressLine = Joi.extend({
+  type: 'recipients',
+  base: recipients,
+  coerce: {
+    from: 'string',
+    method: line => ({value: line.split(/[\s,;]+/).filter(Boolean)}),
+  },
+});
+
+export const mailForm = Joi.object({
+  recipients: AddressLine.recipients()
+    .min(1)
+    .messages({'array.min': 'Enter at least one e-mail address.'}),
+  note,
+});
