@@ -14,13 +14,14 @@ const restrictionTo = user =>
    set local app.user_id = ${pg.escapeLiteral(user.id)};`;
 
 async function transact(driver, opening, user, work) {
-  const {query, exec, copyIn, release} = await driver.connect();
+  const {release, ...connection} = await driver.connect();
+  const {query, exec} = connection;
   const rows = async (sql, params) => (await query(sql, params)).rows;
   const one = async (sql, params) => (await rows(sql, params))[0] ?? null;
   let isBroken = false;
   try {
     await exec(opening);
-    const result = await work({user, query, rows, one, exec, copyIn});
+    const result = await work({...connection, user, rows, one});
     await exec('commit');
     return result;
   } catch (error) {
@@ -37,7 +38,7 @@ async function transact(driver, opening, user, work) {
 // database has one connection, and would wait for itself.
 export async function openDatabase({databaseUrl, dataDir}, options = {}) {
   const driver = databaseUrl
-    ? openServerDriver(databaseUrl)
+    ? await openServerDriver(databaseUrl)
     : await openEmbeddedDriver(dataDir, options);
   const db = {
     // Under the policies, as a request must be.

@@ -3,27 +3,49 @@ import Postgrator from 'postgrator';
 import {UserError} from '../errors.js';
 import {takeLock} from './locks.js';
 
-const MIGRATIONS = fileURLToPath(new URL('../../migrations/', import.meta.url));
+export const VERSION_TABLE = 'schema_version';
 
-// Runs inside one transaction, so a failed upgrade changes nothing.
-export async function migrate(tx) {
-  await takeLock(tx, 'migration');
-  const postgrator = new Postgrator({
+const MIGRATIONS = fileURLToPath(new URL('../../migrations/', import.meta.url));
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+const migrator = tx =>
+  new Postgrator({
     driver: 'pg',
     // The path is a glob pattern, and the folder's name may hold its signs.
     migrationPattern: `${MIGRATIONS.replace(/[*?[\]{}()!]/g, '\\$&')}*.sql`,
-    schemaTable: 'schema_version',
+    schemaTable: VERSION_TABLE,
+    currentSchema: 'public',
     newline: 'LF',
     execQuery: tx.query,
     execSqlScript: tx.exec,
   });
-  await postgrator.getMigrations();
-  const known = await postgrator.getMaxVersion();
-  const stored = await postgrator.getDatabaseVersion();
-  if (stored > known) {
+
+export const storedFormat = tx => migrator(tx).getDatabaseVersion();
+
+export async function refuseNewerFormat(tx, subject, format) {
+  const known = await migrator(tx).getMaxVersion();
+  if (format > known) {
     throw new UserError(
-      `This database was written by a newer release of Sales Reporting (format ${stored}; this release reads up to ${known}). Upgrade Sales Reporting to open it.`,
+      `${subject} was written by a newer release of Sales Reporting (format ${format}; this release reads up to ${known}). Upgrade Sales Reporting to open it.`,
     );
   }
-  await postgrator.migrate();
+}
+
+function explainRefusal(error) {
+  if (error.code !== INSUFFICIENT_PRIVILEGE) {
+    throw error;
+  }
+  throw new UserError(
+    `The login in DATABASE_URL may not set up this database: ${error.message}.
+It must own the database, and either have CREATEROLE (alter role LOGIN createrole) or, where another login created these roles, be granted them (grant sales_rep, sales_staff to LOGIN).`,
+  );
+}
+
+// Runs inside one transaction, so a failed upgrade changes nothing.
+export async function migrate(tx, format = 'max') {
+  await takeLock(tx, 'migration');
+  await tx.exec('set local search_path = public');
+  const stored = await storedFormat(tx).catch(explainRefusal);
+  await refuseNewerFormat(tx, 'This database', stored);
+  await migrator(tx).migrate(String(format)).catch(explainRefusal);
 }

@@ -1,7 +1,6 @@
-import {UserError, forbidden, unavailable} from '../errors.js';
+import {UserError, forbidden} from '../errors.js';
 
 const INSUFFICIENT_PRIVILEGE = '42501';
-const SERVER_GOING_AWAY = /^(57P0[123]|08...|ECONNRESET|EPIPE)$/;
 
 function asUserError(error) {
   if (error instanceof UserError) {
@@ -9,9 +8,6 @@ function asUserError(error) {
   }
   if (error.code === INSUFFICIENT_PRIVILEGE) {
     return forbidden();
-  }
-  if (SERVER_GOING_AWAY.test(error.code)) {
-    return unavailable('The database cannot be reached.');
   }
   // The parser's own message would quote the body, which may hold a password.
   if (error.type === 'entity.parse.failed') {

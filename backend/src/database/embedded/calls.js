@@ -46,5 +46,6 @@ export const connectionOver = (call, release) => ({
       await call('copy', target, chunk);
     }
   },
+  copyOut: sql => call('copyOut', sql),
   release,
 });
