@@ -1,4 +1,5 @@
 import {hasAccounts} from '../../models/installation.js';
+import {printCode} from '../printCode.js';
 import {serveUntilStopped} from '../serveUntilStopped.js';
 import {withContext} from '../withContext.js';
 
@@ -8,14 +9,22 @@ const FIRST_ADMIN = `
 There is no account yet. Issue the first administrator, from this folder:
   ${RUNNER}sales-reporting user add --role admin --email you@example.com --name "Your Name"`;
 
+const NO_MAIL = `
+No mail service is set up (SMTP_URL), so staff cannot get their one-time codes.`;
+
 const serve = context =>
   serveUntilStopped(context, async url => {
     console.log(`Sales Reporting is serving at ${url}/app/`);
+    if (!context.mailer.isConfigured && !context.onCode) {
+      console.log(NO_MAIL);
+    }
     if (!(await hasAccounts(context.db))) {
       console.log(FIRST_ADMIN);
     }
   });
 
 export function define(command) {
-  command.action(() => withContext(serve, {isServer: true}));
+  // Codes are for a person at a terminal, and never for a log.
+  const onCode = process.stdout.isTTY ? printCode : undefined;
+  command.action(() => withContext(serve, {isServer: true, onCode}));
 }

@@ -1,0 +1,2 @@
+export const printCode = ({email, code}) =>
+  console.log(`One-time code for ${email}: ${code}`);
