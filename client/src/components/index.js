@@ -1,3 +1,6 @@
+export {AccountRow} from './Account/AccountRow';
+export {EmailField} from './Account/EmailField';
+export {NewPasswordFields, newPasswordKeys} from './Account/NewPasswordFields';
 export {Badge} from './Badge/Badge';
 export {Banner} from './Banner/Banner';
 export {Button} from './Button/Button';

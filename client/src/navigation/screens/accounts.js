@@ -1,11 +1,56 @@
-import {Page} from '../../components';
 import {ROUTES} from '../../constants/routes';
+import {AdminUserScreen} from '../../screens/pushed/AdminUser/AdminUserScreen';
+import {NewUserScreen} from '../../screens/pushed/AdminUser/NewUserScreen';
+import {AdminUsersScreen} from '../../screens/pushed/AdminUsers/AdminUsersScreen';
+import {AuditLogScreen} from '../../screens/pushed/AuditLog/AuditLogScreen';
+import {ChangePasswordScreen} from '../../screens/pushed/ChangePassword/ChangePasswordScreen';
+import {ForgotPasswordScreen} from '../../screens/signIn/ForgotPassword/ForgotPasswordScreen';
+import {SetPasswordScreen} from '../../screens/signIn/SetPassword/SetPasswordScreen';
+import {SignInScreen} from '../../screens/signIn/SignIn/SignInScreen';
+
+const ability = 'administer';
 
 export const ACCOUNT_SCREENS = [
   {
     name: ROUTES.signIn,
-    component: () => <Page title="Sign in" />,
+    component: SignInScreen,
     path: 'sign-in',
     access: 'signedOut',
+  },
+  {
+    name: ROUTES.forgotPassword,
+    component: ForgotPasswordScreen,
+    path: 'forgot-password',
+    access: 'signedOut',
+  },
+  {
+    name: ROUTES.setPassword,
+    component: SetPasswordScreen,
+    path: 'set-password',
+    access: 'anyone',
+  },
+  {
+    name: ROUTES.changePassword,
+    component: ChangePasswordScreen,
+    path: 'change-password',
+  },
+  {
+    name: ROUTES.adminUsers,
+    component: AdminUsersScreen,
+    path: 'users',
+    ability,
+  },
+  {name: ROUTES.newUser, component: NewUserScreen, path: 'users/new', ability},
+  {
+    name: ROUTES.adminUser,
+    component: AdminUserScreen,
+    path: 'users/:id',
+    ability,
+  },
+  {
+    name: ROUTES.auditLog,
+    component: AuditLogScreen,
+    path: 'audit-log',
+    ability,
   },
 ];

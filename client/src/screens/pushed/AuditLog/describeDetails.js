@@ -1,0 +1,46 @@
+import {ROLES} from '../../../../../common/roles.js';
+import {AUDIT} from '../../../constants/strings/accounts';
+
+const AMOUNTS = ['total', 'netSalesTarget'];
+
+const isBlank = value => (value ?? '').length === 0;
+
+const labelOf = name =>
+  AUDIT.details[name] ??
+  name[0].toUpperCase() + name.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
+
+function valueText(name, value, format) {
+  if (isBlank(value)) {
+    return AUDIT.none;
+  }
+  if (typeof value === 'number') {
+    return AMOUNTS.includes(name) ? format.money(value) : format.number(value);
+  }
+  return name === 'role' ? ROLES[value].label : [value].flat().join(', ');
+}
+
+// A goal's entry holds its targets whole, as they were before and after.
+function goalDetails({before, after}) {
+  if (!before || !after) {
+    return before ?? after;
+  }
+  return Object.fromEntries(
+    Object.keys(after)
+      .filter(name => before[name] !== after[name])
+      .map(name => [name, {from: before[name], to: after[name]}]),
+  );
+}
+
+// An entry's details on one line. A value of {from, to} is a change.
+export function describeDetails({action, details}, format) {
+  return Object.entries(
+    action.startsWith('goal_') ? goalDetails(details) : details,
+  )
+    .filter(([, value]) => !isBlank(value))
+    .map(([name, value]) => {
+      const values = value.to === undefined ? [value] : [value.from, value.to];
+      const texts = values.map(each => valueText(name, each, format));
+      return `${labelOf(name)}: ${texts.join(' → ')}`;
+    })
+    .join(' · ');
+}

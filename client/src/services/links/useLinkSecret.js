@@ -1,0 +1,2 @@
+// A password link opens in the browser, never in the phone app.
+export const useLinkSecret = () => '';
