@@ -5,6 +5,7 @@ import https from 'node:https';
 import {createApp} from './app.js';
 import {addressOf} from './config/settings.js';
 import {UserError} from './errors.js';
+import {startExportRunner} from './services/exports/runner.js';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 const GRACE_MS = 10000;
@@ -62,5 +63,6 @@ export async function startServer(context) {
   if (settings.publicUrl === addressOf(settings)) {
     settings.publicUrl = url;
   }
-  return {url, stop: () => drain(server)};
+  const stopExports = startExportRunner(context);
+  return {url, stop: () => Promise.all([drain(server), stopExports()])};
 }

@@ -2,10 +2,10 @@ import {
   REPORT_COLUMNS,
   isNewSinceLastYear,
 } from '../../../../../common/figures.js';
-import {GROUPINGS} from '../../../../../common/groupings.js';
 import {MAX_EXPORT_LINES} from '../../../../../common/limits.js';
 import {MESSAGES} from '../../../../../common/messages.js';
 import {METRICS} from '../../../../../common/metrics.js';
+import {reportTitle} from '../../../../../common/reportTitle.js';
 import {buildReport} from '../../reports.js';
 import {
   UNKNOWN,
@@ -17,7 +17,7 @@ import {
   totalRow,
 } from './parts.js';
 
-function figureColumns({unit}) {
+export function figureColumns({unit}) {
   const {current, lastYear, change, changePct} = REPORT_COLUMNS;
   return [
     column(current, unit),
@@ -29,21 +29,17 @@ function figureColumns({unit}) {
   ];
 }
 
-const figureCells = row => [
+export const figureCells = row => [
   row.current ?? UNKNOWN,
   row.lastYear ?? UNKNOWN,
   row.change ?? UNKNOWN,
   row.changePct ?? (isNewSinceLastYear(row) ? 'new' : UNKNOWN),
 ];
 
-function headingOf({metric, groupBy, from, to}) {
-  const names = groupBy.map(name => GROUPINGS[name].label.toLowerCase());
-  const {label} = METRICS[metric];
-  return {
-    title: names.length > 0 ? `${label} by ${names.join(' and ')}` : label,
-    period: spanText({from, to}),
-  };
-}
+const headingOf = spec => ({
+  title: reportTitle(spec.metric, spec.groupBy),
+  period: spanText(spec),
+});
 
 const countRows = async (tx, spec) =>
   (await buildReport(tx, spec, {maxRows: 1})).rowCount;
