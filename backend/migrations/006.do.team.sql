@@ -67,3 +67,19 @@ create policy managed on goals for all to sales_staff
 
 grant select on placements, goals to sales_rep, sales_staff;
 grant insert, update, delete on goals to sales_staff;
+
+-- The one part of the audit log that a manager may read: a managed rep's goals.
+create index on audit_log ((details ->> 'repKey'), (details ->> 'quarter'))
+  where details ? 'repKey';
+
+create function goal_changes(rep_key text, quarter text)
+returns table (at timestamptz, "byName" text, before jsonb, after jsonb)
+language sql stable security definer set search_path = ''
+as $$
+  select at, users.name, details -> 'before', details -> 'after'
+  from public.audit_log join public.users on users.id = actor_id
+  where starts_with(action, 'goal_') and details ? 'repKey'
+    and details ->> 'repKey' = rep_key and details ->> 'quarter' = quarter
+    and rep_key = any (public.rep_keys_as('manager'))
+  order by audit_log.id desc
+$$;

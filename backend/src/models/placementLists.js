@@ -1,0 +1,64 @@
+import {GROUPINGS} from '../../../common/groupings.js';
+
+export const countPlacementsByRep = (tx, {from, to}, repIds) =>
+  tx.rows(
+    `select rep.id as "repId",
+       (select count(*) from placements
+        where rep_id = rep.id and day between $1 and $2) as count
+     from unnest($3::int[]) rep (id)`,
+    [from, to, repIds],
+  );
+
+export const countPlacementsByDay = (tx, {repId, from, to}) =>
+  tx.rows(
+    `select day as date, count(*) as total from placements
+     where rep_id = $1 and day between $2 and $3 group by day`,
+    [repId, from, to],
+  );
+
+// A selection is one rep's period, and the ids that a search matched, if any.
+const SELECTED = `placements.rep_id = $1 and placements.day between $2 and $3
+  and ($4::int[] is null or placements.customer_id = any ($4)
+    or placements.item_id = any ($5::int[]))`;
+
+const valuesOf = ({repId, from, to, customerIds = null, itemIds = null}) => [
+  repId,
+  from,
+  to,
+  customerIds,
+  itemIds,
+];
+
+export const findPlacementGroups = (tx, selection, groupBy) =>
+  tx.rows(
+    `select id, code as key, coalesce(name, code) as label, count
+     from (
+       select ${groupBy}_id as id, count(*) from placements
+       where ${SELECTED} group by 1
+     ) groups join ${GROUPINGS[groupBy].table} using (id)`,
+    valuesOf(selection),
+  );
+
+// In the order of `groupIds`, and newest first within each group.
+export const findPlacements = (
+  tx,
+  selection,
+  {groupBy, groupIds, offset, limit},
+) =>
+  tx.rows(
+    `select page.day as "firstInvoiceDate", invoice_id as "invoiceId",
+       (select number from invoices where id = invoice_id) as "invoiceNumber",
+       customers.code as "customerId",
+       coalesce(customers.name, customers.code) as "customerName",
+       items.code as "itemId", coalesce(items.name, items.code) as description
+     from (
+       select *, array_position($6, ${groupBy}_id) as place from placements
+       where ${SELECTED} and ${groupBy}_id = any ($6::int[])
+       order by place, day desc, customer_id, item_id
+       offset $7 limit $8
+     ) page
+     join customers on customers.id = page.customer_id
+     join items on items.id = page.item_id
+     order by place, day desc, page.customer_id, page.item_id`,
+    [...valuesOf(selection), groupIds, offset, limit],
+  );
