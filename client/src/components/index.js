@@ -36,3 +36,4 @@ export {Bars} from './Chart/Bars';
 export {ColumnChart} from './Chart/ColumnChart';
 export {LegendItem} from './Chart/Legend';
 export {axisOf, shareOf, spanOf} from './Chart/scale';
+export {ChoiceRow} from './ChoiceRow/ChoiceRow';

@@ -25,6 +25,7 @@ export function dateFormats(timeZone, locale) {
   return {
     day,
     dayInYear,
+    weekday: calendarFormat({weekday: 'short'}),
     month: monthFormat({month: 'short', year: 'numeric'}),
     monthName: monthFormat({month: 'short'}),
     dateTime: timestamp => moment.format(new Date(timestamp)),

@@ -1,50 +1,20 @@
 import {useMemo, useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {foldCode} from '../../../../common/codes.js';
 import {GROUPINGS} from '../../../../common/groupings.js';
 import {MAX_FILTER_KEYS} from '../../../../common/limits.js';
 import {STRINGS} from '../../constants/strings/shared';
-import {SIZE, SPACE} from '../../constants/theme';
+import {SPACE} from '../../constants/theme';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useOptions} from '../../hooks/useOptions';
-import {themedStyles} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
-import {Icon} from '../Icon/Icon';
+import {ChoiceRow} from '../ChoiceRow/ChoiceRow';
 import {QueryState} from '../QueryState/QueryState';
 import {SearchBox} from '../SearchBox/SearchBox';
 import {Sheet} from '../Sheet/Sheet';
 import {Text} from '../Text/Text';
-import {Touchable} from '../Touchable/Touchable';
 
 const sameCode = (a, b) => foldCode(a) === foldCode(b);
-
-const MARKS = {
-  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
-  radio: ['radiobox-blank', 'radiobox-marked'],
-};
-
-function Option({option, role, isChosen, ...props}) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role={role}
-      aria-checked={isChosen}
-      style={styles.option}
-      {...props}>
-      <Icon
-        name={MARKS[role][Number(isChosen)]}
-        size={22}
-        color={isChosen ? 'link' : 'muted'}
-      />
-      <Text style={styles.label}>{option.label}</Text>
-      {option.key !== option.label && (
-        <Text variant="caption" color="muted" style={styles.code}>
-          {option.key}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
 
 // A sheet that picks codes of one dimension. `onChange` gets the keys on Done,
 // or at the first tap when `single`. `withoutNone` leaves out "(No rep)".
@@ -57,7 +27,6 @@ export function OptionPicker({
   onChange,
   onClose,
 }) {
-  const styles = useStyles();
   const [keys, setKeys] = useState(value);
   const [search, setSearch] = useState('');
   const query = useOptions(dimension, useDebounced(search.trim()));
@@ -80,8 +49,9 @@ export function OptionPicker({
     const others = keys.filter(key => !sameCode(key, item.key));
     const isChosen = others.length < keys.length;
     return (
-      <Option
-        option={item}
+      <ChoiceRow
+        title={item.label}
+        detail={item.key !== item.label && item.key}
         role={single ? 'radio' : 'checkbox'}
         isChosen={isChosen}
         disabled={isFull && !isChosen}
@@ -150,16 +120,6 @@ export function OptionPicker({
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   inset: {paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm},
-  option: {
-    minHeight: SIZE.touch + SPACE.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
-  },
-  label: {flex: 1},
-  code: {maxWidth: '35%'},
-}));
+});

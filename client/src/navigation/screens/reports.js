@@ -1,17 +1,26 @@
-import {Page} from '../../components';
 import {ROUTES} from '../../constants/routes';
+import {COMPARE, REPORTS} from '../../constants/strings/reports';
+import {InvoiceScreen} from '../../screens/pushed/Invoice/InvoiceScreen';
+import {LinesScreen} from '../../screens/pushed/Lines/LinesScreen';
+import {ReportScreen} from '../../screens/pushed/Report/ReportScreen';
+import {CompareScreen} from '../../screens/tabs/Compare/CompareScreen';
+import {ReportsScreen} from '../../screens/tabs/Reports/ReportsScreen';
 
 export const REPORT_SCREENS = [
   {
     name: ROUTES.reports,
-    component: () => <Page title="Reports" />,
+    component: ReportsScreen,
     path: '',
-    tab: {title: 'Reports', icon: 'chart-box'},
+    tab: {title: REPORTS.tab, icon: 'chart-box'},
   },
   {
     name: ROUTES.compare,
-    component: () => <Page title="Compare" />,
+    component: CompareScreen,
     path: 'compare',
-    tab: {title: 'Compare', icon: 'swap-vertical-circle'},
+    tab: {title: COMPARE.tab, icon: 'swap-vertical-circle'},
   },
+  {name: ROUTES.report, component: ReportScreen, path: 'report'},
+  {name: ROUTES.comparison, component: CompareScreen, path: 'comparison'},
+  {name: ROUTES.lines, component: LinesScreen, path: 'lines'},
+  {name: ROUTES.invoice, component: InvoiceScreen, path: 'invoices/:id'},
 ];

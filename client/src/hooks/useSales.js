@@ -1,0 +1,40 @@
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {periodText} from '../../../common/periods.js';
+import {ENDPOINTS, api} from '../services/api';
+
+export const useReport = (query, options) =>
+  useQuery({
+    queryKey: ['report', query],
+    queryFn: () => api.get(ENDPOINTS.reports, query),
+    ...options,
+  });
+
+// One of the several small reports that make up the Reports tab.
+export const useOverviewReport = query =>
+  useReport(query, {meta: {overview: true}});
+
+export const useComparison = query =>
+  useQuery({
+    queryKey: ['compare', query],
+    queryFn: () =>
+      api.get(ENDPOINTS.compare, {
+        ...query,
+        a: periodText(query.a),
+        b: periodText(query.b),
+      }),
+  });
+
+export const useLines = query =>
+  useInfiniteQuery({
+    queryKey: ['lines', query],
+    queryFn: ({pageParam}) =>
+      api.get(ENDPOINTS.lines, {...query, cursor: pageParam}),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+  });
+
+export const useInvoice = id =>
+  useQuery({
+    queryKey: ['invoice', id],
+    queryFn: () => api.get(ENDPOINTS.invoice(id)),
+  });

@@ -1,0 +1,30 @@
+import {Badge, Text} from '../../components';
+import {LINES} from '../../constants/strings/reports';
+import {useFormat} from '../../hooks/useFormat';
+
+export function LineFlags({line}) {
+  return (
+    <>
+      {line.isReturn && <Badge title={LINES.return} tone="negative" />}
+      {line.promoAmount !== 0 && (
+        <Badge title={LINES.promotion} tone="warning" />
+      )}
+    </>
+  );
+}
+
+// A line's quantity, then the amounts named in `fields`.
+export function LineFacts({line, fields}) {
+  const format = useFormat();
+  const facts = [
+    LINES.qty(format.number(line.qty), line.unit),
+    ...fields.map(
+      field => `${LINES.fields[field]} ${format.money(line[field])}`,
+    ),
+  ];
+  return (
+    <Text variant="caption" color="muted">
+      {facts.map(fact => fact.replace(/ /g, '\u00a0')).join(' · ')}
+    </Text>
+  );
+}

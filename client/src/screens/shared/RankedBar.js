@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {Bars, Row, Text, Touchable} from '../../components';
+import {RADIUS, SIZE, SPACE} from '../../constants/theme';
+
+// A name and its figure over level bars. `note` stands beside the bars.
+export function RankedBar({
+  title,
+  detail,
+  value,
+  color,
+  bars,
+  span,
+  note,
+  onPress,
+}) {
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      <Row spread>
+        <Text numberOfLines={2} style={styles.grow}>
+          {title}
+          {detail ? (
+            <Text variant="caption" color="muted">{`  ${detail}`}</Text>
+          ) : null}
+        </Text>
+        <Text variant="strong" color={color} digits>
+          {value}
+        </Text>
+      </Row>
+      <Row>
+        <View style={styles.grow}>
+          <Bars bars={bars} span={span} />
+        </View>
+        {note && <View style={styles.note}>{note}</View>}
+      </Row>
+    </Touchable>
+  );
+}
+
+export const yearBars = ({current, lastYear}) => [
+  {to: current, color: 'current', thickness: 8},
+  {to: lastYear, color: 'previous', thickness: 4},
+];
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZE.touch,
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    marginHorizontal: -SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 6,
+    borderRadius: RADIUS.chip,
+  },
+  grow: {flex: 1},
+  note: {minWidth: 76, alignItems: 'flex-end'},
+});

@@ -1,0 +1,68 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {CardSlice, ListPage, Stack} from '../../../components';
+import {rowKey} from '../rowTitles';
+
+const HEADER = {};
+// The list's own header, which holds the page's other content, is its item 0.
+const STICKY = [1];
+
+// A page that ends in a long table, whose `header` stays in view. A new `order`
+// brings the first rows back into view.
+export function TablePage({
+  header,
+  rows,
+  keyOf = rowKey,
+  renderRow,
+  order,
+  onEndReached,
+  footer,
+  children,
+  ...page
+}) {
+  const list = useRef(null);
+  const place = useRef({scrolled: 0, tableTop: 0}).current;
+  const hasHeader = Boolean(header) && rows.length > 0;
+  const data = useMemo(
+    () => (hasHeader ? [HEADER, ...rows] : rows),
+    [hasHeader, rows],
+  );
+
+  useEffect(() => {
+    if (place.scrolled > place.tableTop) {
+      list.current.scrollToOffset({offset: place.tableTop, animated: false});
+    }
+  }, [order, place]);
+
+  const renderItem = ({item, index}) => (
+    <CardSlice first={index === 0} last={index === data.length - 1}>
+      {item === HEADER ? header : renderRow(item)}
+    </CardSlice>
+  );
+
+  return (
+    <ListPage
+      {...page}
+      list={{
+        ref: list,
+        data,
+        renderItem,
+        keyExtractor: row => (row === HEADER ? 'header' : keyOf(row)),
+        stickyHeaderIndices: hasHeader ? STICKY : undefined,
+        initialNumToRender: 10,
+        maxToRenderPerBatch: 6,
+        windowSize: 5,
+        onEndReached,
+        onScroll: ({nativeEvent}) => {
+          place.scrolled = nativeEvent.contentOffset.y;
+        },
+        ListFooterComponent: <>{footer}</>,
+      }}>
+      <Stack
+        onLayout={({nativeEvent}) => {
+          place.tableTop = nativeEvent.layout.height;
+        }}>
+        {children}
+      </Stack>
+    </ListPage>
+  );
+}

@@ -1,0 +1,76 @@
+import {View} from 'react-native';
+import {IconButton, Text, Touchable} from '../../../components';
+import {EXPLORE} from '../../../constants/strings/reports';
+import {useTableStyles} from './tableShape';
+
+// `cells` are three {label, text, color, isMain, onPress}. `badge` is a fourth,
+// with its own `content`. `shape` comes from useTableShape.
+export function TableRow({
+  shape,
+  titles,
+  cells,
+  badge,
+  isTotal,
+  onPress,
+  onExplore,
+}) {
+  const styles = useTableStyles();
+  const {layout} = shape;
+  const name = titles.join(', ');
+  const spoken = ({label, text}) => `${name}, ${label}: ${text}`;
+  const amounts = cells.map(cell => (
+    <Touchable
+      key={cell.label}
+      label={spoken(cell)}
+      style={[styles.cell, styles[`${layout}Cell`], shape.cell]}
+      onPress={cell.onPress}>
+      {layout === 'stacked' && <Text color="muted">{cell.label}</Text>}
+      <Text
+        digits
+        variant={cell.isMain ? 'strong' : 'body'}
+        color={cell.color}
+        style={shape.text}>
+        {cell.text}
+      </Text>
+    </Touchable>
+  ));
+  return (
+    <View style={isTotal && styles.tinted}>
+      <View style={styles.line}>
+        <Touchable label={name} style={styles.name} onPress={onPress}>
+          <Text variant={layout === 'line' && !isTotal ? 'body' : 'strong'}>
+            {titles[0]}
+          </Text>
+          {titles[1] ? (
+            <Text variant="caption" color="muted">
+              {titles[1]}
+            </Text>
+          ) : null}
+        </Touchable>
+        {layout === 'line' && amounts}
+        {badge && (
+          <Touchable
+            label={spoken(badge)}
+            style={[styles.cell, shape.badge]}
+            onPress={onPress}>
+            {badge.content}
+          </Touchable>
+        )}
+        <View style={styles.menu}>
+          {onExplore && (
+            <IconButton
+              icon="dots-vertical"
+              size={20}
+              color="muted"
+              label={EXPLORE.open(name)}
+              onPress={() => onExplore(name)}
+            />
+          )}
+        </View>
+      </View>
+      {layout !== 'line' && (
+        <View style={layout === 'grid' && styles.cells}>{amounts}</View>
+      )}
+    </View>
+  );
+}
