@@ -10,6 +10,7 @@ import {
   createStandIn,
   tokenOf,
 } from '../../src/services/api/standIn/index.js';
+import {cacheStorage} from '../../src/services/storage/cacheStorage';
 import {tokenStorage} from '../../src/services/storage/tokenStorage';
 
 function stateOpening(name, params) {
@@ -22,6 +23,7 @@ function stateOpening(name, params) {
 // Renders the whole app on the stand-in, signed in as `role` (null for signed
 // out). `answers` maps "GET /path" to `request => ({status, body})`, for calls
 // that the stand-in lacks or that should fail; it may be changed later.
+// `restart` keeps what the last app left on the device, its sign-in included.
 export async function renderApp({
   role = 'analyst',
   route,
@@ -31,6 +33,7 @@ export async function renderApp({
   answers = {},
   width = 390,
   fontScale = 1,
+  restart = false,
 } = {}) {
   const requests = [];
   setTransport({
@@ -41,9 +44,12 @@ export async function renderApp({
     },
   });
   Dimensions.set({window: {width, height: 844, scale: 2, fontScale}});
-  await (role
-    ? tokenStorage.write(tokenOf(SAMPLE_USERS[role]))
-    : tokenStorage.clear());
+  if (!restart) {
+    await Promise.all((await cacheStorage.keys()).map(cacheStorage.remove));
+    await (role
+      ? tokenStorage.write(tokenOf(SAMPLE_USERS[role]))
+      : tokenStorage.clear());
+  }
 
   const navigation = createNavigationContainerRef();
   render(

@@ -33,3 +33,17 @@ jest.mock('react-native-encrypted-storage', () => {
     removeItem: jest.fn(async key => items.delete(key)),
   };
 });
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  mkdir: jest.fn(async () => {}),
+  exists: jest.fn(async () => true),
+  unlink: jest.fn(async () => {}),
+  downloadFile: jest.fn(() => ({promise: Promise.resolve({statusCode: 200})})),
+}));
+
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({success: true})),
+}));
+
+jest.mock('react-native-webview', () => ({WebView: 'WebView'}));

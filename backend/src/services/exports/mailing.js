@@ -46,7 +46,10 @@ export async function mailExport(mailer, job, file) {
     );
     return {
       accepted: waiting.filter(to => !rejected.includes(to)),
-      error: rejected.length > 0 ? rejectionOf(rejected) : null,
+      error:
+        rejected.length > 0
+          ? `${rejectionOf(rejected)} The other recipients have the e-mail.`
+          : null,
     };
   } catch (error) {
     return {error: explain(error, waiting)};

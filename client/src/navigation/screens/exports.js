@@ -1,17 +1,19 @@
-import {Page} from '../../components';
 import {ROUTES} from '../../constants/routes';
+import {SAVED_STRINGS, SETTINGS_STRINGS} from '../../constants/strings/exports';
+import {SavedScreen} from '../../screens/tabs/Saved/SavedScreen';
+import {SettingsScreen} from '../../screens/tabs/Settings/SettingsScreen';
 
 export const EXPORT_SCREENS = [
   {
     name: ROUTES.saved,
-    component: () => <Page title="Saved" />,
+    component: SavedScreen,
     path: 'saved',
-    tab: {title: 'Saved', icon: 'bookmark'},
+    tab: {title: SAVED_STRINGS.title, icon: 'bookmark'},
   },
   {
     name: ROUTES.settings,
-    component: () => <Page title="Settings" />,
+    component: SettingsScreen,
     path: 'settings',
-    tab: {title: 'Settings', icon: 'cog'},
+    tab: {title: SETTINGS_STRINGS.title, icon: 'cog'},
   },
 ];

@@ -1,6 +1,7 @@
 const under = base => id => `${base}/${encodeURIComponent(id)}`;
 
 export const ENDPOINTS = {
+  health: '/health',
   login: '/auth/login',
   code: '/auth/code',
   resend: '/auth/resend',
@@ -17,7 +18,10 @@ export const ENDPOINTS = {
   options: '/options',
   team: '/team',
   teamRep: under('/team'),
+  placements: repCode => `${under('/team')(repCode)}/placements`,
   goals: '/goals',
+  goalPlan: '/goals/plan',
+  goalHistory: '/goals/history',
   goal: under('/goals'),
   savedViews: '/saved-views',
   savedView: under('/saved-views'),
@@ -28,4 +32,5 @@ export const ENDPOINTS = {
   audit: '/admin/audit',
   exports: '/exports',
   exportJob: under('/exports'),
+  exportFile: id => `${under('/exports')(id)}/file`,
 };

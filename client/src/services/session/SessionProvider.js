@@ -1,10 +1,14 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {MESSAGES} from '../../../../common/messages.js';
+import {OFFLINE_STRINGS} from '../../constants/strings/exports';
 import {STRINGS} from '../../constants/strings/shared';
+import {useOffline} from '../../hooks/useOffline';
 import {SessionContext} from '../../hooks/useSession';
 import {ENDPOINTS, api, setApiSession} from '../api';
 import {tokenStorage} from '../storage/tokenStorage';
+import {ActivityArea} from './ActivityArea';
+import {hasIdledSince, useIdleWatch} from './idle';
 
 const ME = {queryKey: ['me'], queryFn: () => api.get(ENDPOINTS.me)};
 
@@ -15,6 +19,7 @@ const reasonFor = error =>
 
 export function SessionProvider({children}) {
   const queryClient = useQueryClient();
+  const {deviceCache} = useOffline();
   const [{phase, signOutReason}, setState] = useState({phase: 'starting'});
 
   const forget = useCallback(
@@ -22,9 +27,9 @@ export function SessionProvider({children}) {
       setApiSession(null);
       setState({phase: 'signedOut', signOutReason: reason});
       queryClient.clear();
-      return tokenStorage.clear();
+      return Promise.all([tokenStorage.clear(), deviceCache.wipe()]);
     },
-    [queryClient],
+    [queryClient, deviceCache],
   );
 
   const adopt = useCallback(
@@ -32,16 +37,6 @@ export function SessionProvider({children}) {
       setApiSession({token, onRejected: error => forget(reasonFor(error))}),
     [forget],
   );
-
-  useEffect(() => {
-    tokenStorage.read().then(token => {
-      if (token) {
-        adopt(token);
-      }
-      setState({phase: token ? 'hasToken' : 'signedOut'});
-    });
-    return () => setApiSession(null);
-  }, [adopt]);
 
   const signIn = useCallback(
     async token => {
@@ -62,7 +57,29 @@ export function SessionProvider({children}) {
     [forget],
   );
 
+  const endIdle = useCallback(() => signOut(OFFLINE_STRINGS.idle), [signOut]);
+
+  useEffect(() => {
+    async function resume(token) {
+      adopt(token);
+      const lastActive = await deviceCache.readLastActive();
+      if (lastActive && hasIdledSince(lastActive)) {
+        await endIdle();
+      } else {
+        await (lastActive ? deviceCache.restore() : deviceCache.wipe());
+        setState({phase: 'hasToken'});
+      }
+    }
+    tokenStorage.read().then(token => (token ? resume(token) : forget()));
+    return () => setApiSession(null);
+  }, [adopt, forget, endIdle, deviceCache]);
+
   const hasToken = phase === 'hasToken';
+  const noteActivity = useIdleWatch({
+    isOn: hasToken,
+    deviceCache,
+    onIdle: endIdle,
+  });
   const {data, error, fetchStatus, refetch} = useQuery({
     ...ME,
     enabled: hasToken,
@@ -85,5 +102,9 @@ export function SessionProvider({children}) {
     };
   }, [me, phase, error, isPaused, refetch, signIn, signOut, signOutReason]);
 
-  return <SessionContext value={session}>{children}</SessionContext>;
+  return (
+    <SessionContext value={session}>
+      <ActivityArea onActivity={noteActivity}>{children}</ActivityArea>
+    </SessionContext>
+  );
 }
