@@ -39,7 +39,7 @@ export function createCaller(send) {
 }
 
 export const connectionOver = (call, release) => ({
-  query: (sql, params) => call('query', sql, params),
+  query: (sql, params = []) => call('query', sql, params),
   exec: sql => call('exec', sql),
   async copyIn(target, chunks) {
     for await (const chunk of chunks) {
