@@ -1,0 +1,35 @@
+import {quarterPeriod} from '../../../../common/quarters.js';
+import {Row} from '../index';
+import {GOAL_STRINGS, TEAM_STRINGS} from '../../constants/strings/team';
+import {useFormat} from '../../hooks/useFormat';
+import {SalesStat, Stat} from './Stat';
+import {useTeamLinks} from '../../hooks/useTeamLinks';
+
+// What a rep of the goal plan sold last quarter and a year ago.
+export function PastSales({rep: {repCode, name, lastQuarter, lastYear}}) {
+  const format = useFormat();
+  const links = useTeamLinks();
+  const lastGoal = lastQuarter.goal?.netSalesTarget;
+  const sales = ({quarter, netSales}) => {
+    const label = GOAL_STRINGS.salesIn(TEAM_STRINGS.quarter(quarter));
+    return (
+      <SalesStat
+        label={label}
+        of={GOAL_STRINGS.fieldOf(label, name)}
+        cents={netSales}
+        onPress={() => links.lines(quarterPeriod(quarter), repCode)}
+      />
+    );
+  };
+  return (
+    <Row>
+      {sales(lastYear)}
+      {sales(lastQuarter)}
+      <Stat
+        label={GOAL_STRINGS.goalIn(TEAM_STRINGS.quarter(lastQuarter.quarter))}
+        value={format.money(lastGoal)}
+        short={format.shortMoney(lastGoal)}
+      />
+    </Row>
+  );
+}

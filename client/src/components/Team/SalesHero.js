@@ -1,0 +1,22 @@
+import {HeroCard} from '../index';
+import {TEAM_STRINGS} from '../../constants/strings/team';
+import {useFormat} from '../../hooks/useFormat';
+import {goalPercent, iconOf} from './standing';
+import {useTeamLinks} from '../../hooks/useTeamLinks';
+
+// `figures` are the team's total, or one rep's.
+export function SalesHero({title, figures, clock}) {
+  const format = useFormat();
+  const links = useTeamLinks();
+  return (
+    <HeroCard
+      icon="chart-line"
+      title={title}
+      caption={format.period(clock)}
+      value={format.money(figures.netSales)}
+      pill={figures.status && TEAM_STRINGS.ofGoal(goalPercent(format, figures))}
+      pillIcon={iconOf(figures)}
+      onPress={() => links.lines(clock, figures.repCode)}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {FitText, Text, Touchable} from '../index';
+import {TEAM_STRINGS} from '../../constants/strings/team';
+import {RADIUS, SIZE} from '../../constants/theme';
+import {useFormat} from '../../hooks/useFormat';
+
+// A figure under its label. With `onPress` it is a link, named by `spoken`.
+export function Stat({label, value, short, spoken, align, style, onPress}) {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      style={[styles.stat, style]}
+      {...(onPress && {label: spoken, onPress: () => onPress()})}>
+      {label ? (
+        <Text variant="caption" color="muted" align={align}>
+          {label}
+        </Text>
+      ) : null}
+      <FitText
+        digits
+        variant="strong"
+        color={onPress ? 'link' : 'ink'}
+        align={align}
+        short={short}>
+        {value}
+      </FitText>
+    </Frame>
+  );
+}
+
+// A sales figure, which opens its invoice lines. `of` says whose or which.
+export function SalesStat({cents, label, of = label, ...props}) {
+  const format = useFormat();
+  const value = format.money(cents);
+  return (
+    <Stat
+      label={label}
+      value={value}
+      short={format.shortMoney(cents)}
+      spoken={TEAM_STRINGS.linesOf(of, value)}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.touch,
+    justifyContent: 'center',
+    borderRadius: RADIUS.chip,
+  },
+});

@@ -1,0 +1,84 @@
+import {joiResolver} from '@hookform/resolvers/joi';
+import {useController, useForm} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {GOAL_BASES} from '../../../../../common/schemas/team.js';
+import {
+  Banner,
+  Button,
+  Card,
+  FormField,
+  Row,
+  Segmented,
+  Stack,
+} from '../../../components';
+import {GOAL_STRINGS} from '../../../constants/strings/team';
+import {SIZE} from '../../../constants/theme';
+import {useGoalSuggestions} from '../../../hooks/useGoals';
+import {Columns} from '../../../components/Team/Columns';
+import {prefillForm} from '../../../utils/goalForms';
+
+const BASES = GOAL_BASES.map(value => ({
+  value,
+  label: GOAL_STRINGS.bases[value],
+}));
+
+// Hands `onFill` the plan's reps, each with a suggestion or none.
+export function Prefill({plan: {quarter, reps}, onFill}) {
+  const suggestions = useGoalSuggestions();
+  const hadGoals = reps.some(rep => rep.lastQuarter.goal);
+  const {control, handleSubmit} = useForm({
+    resolver: joiResolver(prefillForm),
+    defaultValues: {
+      basis: hadGoals ? 'lastQuarterGoal' : 'lastYearSales',
+      percent: '',
+    },
+  });
+  const basis = useController({control, name: 'basis'}).field;
+  const fill = handleSubmit(choice =>
+    suggestions.mutate(
+      {quarter, ...choice},
+      {onSuccess: suggested => onFill(suggested.reps)},
+    ),
+  );
+  return (
+    <Card icon="auto-fix" title={GOAL_STRINGS.prefill}>
+      <Columns>
+        <Segmented
+          label={GOAL_STRINGS.prefill}
+          options={BASES}
+          value={basis.value}
+          onChange={basis.onChange}
+        />
+        <Row style={styles.raise}>
+          <Stack grow>
+            <FormField
+              control={control}
+              name="percent"
+              aria-label={GOAL_STRINGS.percent}
+              placeholder={GOAL_STRINGS.percent}
+              icon="percent-outline"
+              keyboardType="numbers-and-punctuation"
+              boxStyle={styles.box}
+              onSubmitEditing={fill}
+            />
+          </Stack>
+          <Button
+            compact
+            variant="secondary"
+            title={GOAL_STRINGS.fillIn}
+            loading={suggestions.isPending}
+            onPress={fill}
+          />
+        </Row>
+      </Columns>
+      {suggestions.error && (
+        <Banner tone="negative" message={suggestions.error.message} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  raise: {alignItems: 'flex-start'},
+  box: {minHeight: SIZE.touch},
+});

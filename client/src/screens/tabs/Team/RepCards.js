@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {parseSort} from '../../../../../common/sorting.js';
+import {
+  Card,
+  Chip,
+  Icon,
+  ListRow,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../components';
+import {TEAM_STRINGS} from '../../../constants/strings/team';
+import {SPACE} from '../../../constants/theme';
+import {useFormat} from '../../../hooks/useFormat';
+import {Initials} from '../../../components/Team/Initials';
+import {
+  GoalBar,
+  StandingBadge,
+  goalPercent,
+} from '../../../components/Team/standing';
+import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {RepGoal, RepPlacements, RepSales} from './RepFigures';
+import {REP_COLUMNS, directionOf, sortAfterTap} from './repOrder';
+
+export function RepCardsHeading({sort, onSort}) {
+  const [isOpen, setOpen] = useState(false);
+  const sorted = parseSort(sort).column;
+  const direction = directionOf(sort);
+  return (
+    <Row spread>
+      <Text variant="section" heading={2}>
+        {TEAM_STRINGS.reps}
+      </Text>
+      <Chip
+        opens
+        icon={direction.icon}
+        title={REP_COLUMNS[sorted].label}
+        label={`${TEAM_STRINGS.sortBy(REP_COLUMNS[sorted].label)}, ${direction.text}`}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          flush
+          title={TEAM_STRINGS.sortTitle}
+          onClose={() => setOpen(false)}>
+          {Object.entries(REP_COLUMNS).map(([column, {label}]) => {
+            const next = sortAfterTap(sort, column);
+            const {icon, text} = directionOf(next);
+            return (
+              <ListRow
+                key={column}
+                divider
+                leading={<Icon name={icon} color="link" />}
+                title={label}
+                subtitle={text}
+                onPress={() => {
+                  setOpen(false);
+                  onSort(next);
+                }}
+              />
+            );
+          })}
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+export function RepCard({rep, team}) {
+  const format = useFormat();
+  const links = useTeamLinks();
+  return (
+    <Card flush style={styles.card}>
+      <ListRow
+        leading={<Initials rep={rep} />}
+        title={rep.name}
+        trailing={
+          rep.goal && (
+            <Text variant="header" digits>
+              {goalPercent(format, rep)}
+            </Text>
+          )
+        }
+        onPress={() =>
+          links.rep({repCode: rep.repCode, quarter: team.quarter})
+        }>
+        <Row>
+          <StandingBadge withGap standing={rep} />
+        </Row>
+      </ListRow>
+      <Stack gap="sm" style={styles.figures}>
+        {rep.goal && <GoalBar standing={rep} clock={team.clock} />}
+        <Row>
+          <RepSales rep={rep} team={team} label={TEAM_STRINGS.netSales} />
+          <RepGoal rep={rep} team={team} label={TEAM_STRINGS.goal} />
+          <RepPlacements
+            rep={rep}
+            label={TEAM_STRINGS.placements}
+            style={styles.placements}
+          />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {marginBottom: SPACE.md},
+  figures: {paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm},
+  placements: {flex: 0.75},
+});
