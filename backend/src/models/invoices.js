@@ -3,7 +3,9 @@ import {can} from '../../../common/roles.js';
 const HEADER_COLUMNS = `invoices.id as "invoiceId", number, type, day,
   customer_id as customer, invoices.rep_id as rep, area_id as area`;
 
-const lineColumns = ({user}) => `line_no as "lineNo", item_id as item, qty,
+const lineColumns = ({
+  user,
+}) => `line_no as "lineNo", item_id as item, description, qty,
   net_amount as "netAmount", promo_amount as "promoAmount",
   is_return as "isReturn" ${!user || can(user, 'viewCost') ? ', cost' : ''}`;
 

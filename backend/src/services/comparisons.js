@@ -59,5 +59,6 @@ export async function buildComparison(
     unchanged: {count: membersOf('unchanged').length},
     totalA: sum(inA),
     totalB: sum(inB),
+    change: sum(inB) - sum(inA),
   };
 }

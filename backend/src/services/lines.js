@@ -21,7 +21,7 @@ export function describeLine(line, directories) {
   return {
     lineNo,
     sku: code,
-    description: label,
+    description: line.description ?? label,
     unit,
     qty,
     netAmount,
