@@ -3,7 +3,7 @@ import {CODE_DIGITS, minPasswordLength} from '../../../../common/signIn.js';
 
 export const SIGN_IN = {
   title: 'Sign in',
-  intro: 'Sign in with the account that your company issued to you.',
+  intro: 'Sign in with your company account.',
   email: 'E-mail',
   password: 'Password',
   forgot: 'Forgot password?',

@@ -15,7 +15,7 @@ import {USER} from '../../../constants/strings/accounts';
 import {useServerForm} from '../../../hooks/useServerForm';
 import {AccessCard} from './AccessCard';
 
-// `save(fields, edited)` gives false when the user thought better of it.
+// `save(fields)` gives false when the user thought better of it.
 // `account` is the stored one, if any, and `children` stand above the form.
 export function AccountForm({
   title,
@@ -32,14 +32,14 @@ export function AccountForm({
     values,
     resetOptions: {keepDirtyValues: true},
     async send(fields) {
-      const saved = await save(fields, Object.keys(dirtyFields));
+      const saved = await save(fields);
       if (saved) {
         allowLeaving();
         onSaved(saved);
       }
     },
   });
-  const {isDirty, dirtyFields} = form.formState;
+  const {isDirty} = form.formState;
   const {dialog, allowLeaving} = useLeaveGuard(isDirty);
   return (
     <Page

@@ -32,26 +32,32 @@ export function AdminUserScreen({navigation, route}) {
     );
   }
 
+  const {name, email, role, repCode, managedRepCodes, areas} = account;
+  const values = {name, email, role, repCode, managedRepCodes, areas};
+
   // Only what was edited is sent, so another administrator's change survives.
-  async function save(fields, edited) {
-    const isOwnRole = account.id === user.id && edited.includes('role');
+  async function save(fields) {
+    const changes = Object.fromEntries(
+      Object.entries(fields).filter(
+        ([field, value]) =>
+          field in values &&
+          JSON.stringify(value) !== JSON.stringify(values[field]),
+      ),
+    );
+    const isOwnRole = account.id === user.id && changes.role;
     if (isOwnRole && !(await confirm(USER.confirmOwnRole))) {
       return false;
     }
-    return change(
-      account.id,
-      Object.fromEntries(edited.map(field => [field, fields[field]])),
-    );
+    return change(account.id, changes);
   }
 
-  const {name, email, role, repCode, managedRepCodes, areas} = account;
   return (
     <AccountForm
       key={account.id}
       title={USER.title}
       saveTitle={USER.save}
       account={account}
-      values={{name, email, role, repCode, managedRepCodes, areas}}
+      values={values}
       save={save}
       onSaved={saved => {
         showToast(USER.saved);

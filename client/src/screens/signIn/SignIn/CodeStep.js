@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useMutation} from '@tanstack/react-query';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler, Platform, StyleSheet} from 'react-native';
 import {
   CODE_DIGITS,
   CODE_MINUTES,
@@ -8,6 +8,7 @@ import {
 } from '../../../../../common/signIn.js';
 import {Banner, Button, Stack, Text} from '../../../components';
 import {CODE, SIGN_IN} from '../../../constants/strings/accounts';
+import {SPACE} from '../../../constants/theme';
 import {useSession} from '../../../hooks/useSession';
 import {ENDPOINTS} from '../../../services/api';
 import {Doorway} from '../parts/Doorway';
@@ -125,16 +126,23 @@ export function CodeStep({challengeId, email, onBack}) {
           loading={verify.isPending}
           onPress={() => submit(code)}
         />
-        <Button
-          title={wait > 0 ? CODE.resendIn(wait) : CODE.resend}
-          variant="secondary"
-          compact
-          disabled={wait > 0}
-          loading={resend.isPending}
-          onPress={resend.mutate}
-        />
+        {wait > 0 ? (
+          <Text color="muted" align="center" digits style={styles.wait}>
+            {CODE.resendIn(wait)}
+          </Text>
+        ) : (
+          <Button
+            title={CODE.resend}
+            variant="secondary"
+            compact
+            loading={resend.isPending}
+            onPress={resend.mutate}
+          />
+        )}
         <Button title={SIGN_IN.back} variant="plain" compact onPress={onBack} />
       </Stack>
     </Doorway>
   );
 }
+
+const styles = StyleSheet.create({wait: {paddingVertical: SPACE.md}});
