@@ -40,7 +40,7 @@ export function useReportDrill(report, periodSpec) {
 }
 
 // The same for a comparison, whose sides are 'a' and 'b'.
-export function useComparisonDrill(comparison, periodSpec) {
+export function useComparisonDrill(comparison, specs) {
   const navigation = useNavigation();
   const rememberLabels = useRememberLabels();
   return useMemo(() => {
@@ -65,7 +65,11 @@ export function useComparisonDrill(comparison, periodSpec) {
           a,
           b,
         }),
-      scopeOf: row => ({...linesOf(row), periodSpec}),
+      scopeOf: row => ({
+        ...linesOf(row),
+        periodSpec: specs.b,
+        baseline: specs.a,
+      }),
     };
-  }, [navigation, rememberLabels, comparison, periodSpec]);
+  }, [navigation, rememberLabels, comparison, specs]);
 }

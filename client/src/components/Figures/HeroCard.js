@@ -45,7 +45,9 @@ export function HeroCard({
         </FitText>
         {pill ? (
           <View style={styles.pill}>
-            {pillIcon && <Icon name={pillIcon} size={14} color="onSolid" />}
+            {isWide && pillIcon && (
+              <Icon name={pillIcon} size={14} color="onSolid" />
+            )}
             <Text variant="label" color="onSolid" style={styles.pillText}>
               {pill}
             </Text>

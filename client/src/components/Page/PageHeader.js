@@ -1,15 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {STRINGS} from '../../constants/strings/shared';
 import {SIZE, SPACE} from '../../constants/theme';
-import {useLayout} from '../../hooks/useLayout';
+import {useLayout, useMeasuredWidth} from '../../hooks/useLayout';
 import {IconButton} from '../Button/IconButton';
 import {Text} from '../Text/Text';
 
 export function PageHeader({title, action, onBack, style}) {
   const {isWide} = useLayout();
+  // Both sides are as wide as the action, which centres a title that fits.
+  const [actionWidth, onLayout] = useMeasuredWidth();
   return (
     <View style={[styles.header, style, isWide ? styles.wide : styles.narrow]}>
-      <View style={!isWide && styles.side}>
+      <View
+        style={!isWide && [styles.side, styles.yielding, {width: actionWidth}]}>
         {onBack && (
           <IconButton
             icon="chevron-left"
@@ -25,10 +28,12 @@ export function PageHeader({title, action, onBack, style}) {
         heading={1}
         numberOfLines={2}
         align={isWide ? undefined : 'center'}
-        style={isWide ? styles.wideTitle : styles.title}>
+        style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.actions, !isWide && styles.side]}>{action}</View>
+      <View style={[styles.actions, styles.side]} onLayout={onLayout}>
+        {action}
+      </View>
     </View>
   );
 }
@@ -37,13 +42,13 @@ const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center'},
   narrow: {minHeight: SIZE.control, paddingHorizontal: SPACE.xs},
   wide: {minHeight: 80},
-  side: {flexGrow: 1, flexShrink: 0, flexBasis: SIZE.touch},
+  side: {minWidth: SIZE.touch},
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  title: {flexShrink: 1, maxWidth: '54%'},
-  wideTitle: {flex: 1},
+  yielding: {flexShrink: 1000},
+  title: {flexGrow: 1, flexShrink: 1},
   wideBack: {marginLeft: -SPACE.md},
 });

@@ -3,6 +3,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SIZE, SPACE} from '../../constants/theme';
 import {themedStyles} from '../../hooks/useTheme';
+import {OutsideLists} from './OutsideLists';
 
 // A panel over a dimmed screen: centred, or rising from the bottom edge.
 export function Overlay({label, centered, tall, onClose, children}) {
@@ -34,7 +35,7 @@ export function Overlay({label, centered, tall, onClose, children}) {
               centered ? styles.centered : {paddingBottom: insets.bottom},
               tall && styles.tall,
             ]}>
-            {children}
+            <OutsideLists>{children}</OutsideLists>
           </View>
         </View>
       </KeyboardAvoidingView>

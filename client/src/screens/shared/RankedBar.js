@@ -2,17 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {Bars, Row, Text, Touchable} from '../../components';
 import {RADIUS, SIZE, SPACE} from '../../constants/theme';
 
-// A name and its figure over level bars. `note` stands beside the bars.
-export function RankedBar({
-  title,
-  detail,
-  value,
-  color,
-  bars,
-  span,
-  note,
-  onPress,
-}) {
+// A name and its figure over the row's two years as bars. `note` stands beside the bars.
+export function RankedBar({title, detail, row, value, span, note, onPress}) {
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <Row spread>
@@ -22,13 +13,13 @@ export function RankedBar({
             <Text variant="caption" color="muted">{`  ${detail}`}</Text>
           ) : null}
         </Text>
-        <Text variant="strong" color={color} digits>
+        <Text variant="strong" digits>
           {value}
         </Text>
       </Row>
       <Row>
         <View style={styles.grow}>
-          <Bars bars={bars} span={span} />
+          <Bars bars={yearBars(row)} span={span} />
         </View>
         {note && <View style={styles.note}>{note}</View>}
       </Row>
@@ -36,7 +27,7 @@ export function RankedBar({
   );
 }
 
-export const yearBars = ({current, lastYear}) => [
+const yearBars = ({current, lastYear}) => [
   {to: current, color: 'current', thickness: 8},
   {to: lastYear, color: 'previous', thickness: 4},
 ];

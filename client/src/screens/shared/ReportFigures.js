@@ -9,13 +9,21 @@ import {REPORTS} from '../../constants/strings/reports';
 import {useFormat} from '../../hooks/useFormat';
 import {trendOf} from '../../utils/trend';
 
-export function changeSentence(format, figures) {
-  if (isNewSinceLastYear(figures)) {
-    return REPORTS.noneLastYear;
+// A ratio's change is told in points, and any other in per cent.
+export function changeSentence(format, metric, figures) {
+  const {change, changePct} = figures;
+  if (!change) {
+    return change === 0 ? REPORTS.sameAsLastYear : undefined;
   }
-  return figures.changePct === null
-    ? undefined
-    : REPORTS.onLastYear(format.percent(figures.changePct));
+  if (METRICS[metric].unit === 'percent') {
+    return REPORTS.onLastYear(
+      change > 0,
+      format.change(metric, Math.abs(change)),
+    );
+  }
+  return isNewSinceLastYear(figures)
+    ? REPORTS.noneLastYear
+    : REPORTS.onLastYear(change > 0, format.percent(Math.abs(changePct)));
 }
 
 // A report's total in the hero card, last year's beside it, then `children`.
@@ -23,7 +31,6 @@ export function ReportFigures({report, answer, drill, children}) {
   const format = useFormat();
   const {metric} = report;
   const {total, lastYearPeriod} = answer;
-  const isRatio = METRICS[metric].unit === 'percent';
   return (
     <Figures>
       <HeroCard
@@ -31,11 +38,7 @@ export function ReportFigures({report, answer, drill, children}) {
         title={METRICS[metric].label}
         caption={format.period(report)}
         value={format.figure(metric, total.current)}
-        pill={
-          isRatio && total.change !== null
-            ? REPORTS.onLastYear(format.change(metric, total.change))
-            : changeSentence(format, total)
-        }
+        pill={changeSentence(format, metric, total)}
         pillIcon={trendOf(total.change).icon}
         onPress={() => drill.open('current')}
       />

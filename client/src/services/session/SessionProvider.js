@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {MESSAGES} from '../../../../common/messages.js';
+
 import {OFFLINE_STRINGS} from '../../constants/strings/exports';
 import {STRINGS} from '../../constants/strings/shared';
 import {useOffline} from '../../hooks/useOffline';
@@ -12,10 +12,9 @@ import {hasIdledSince, useIdleWatch} from './idle';
 
 const ME = {queryKey: ['me'], queryFn: () => api.get(ENDPOINTS.me)};
 
+// The server words the reasons that it knows, such as a disabled account.
 const reasonFor = error =>
-  error.code === 'account_disabled'
-    ? MESSAGES.accountDisabled
-    : STRINGS.sessionEnded;
+  error.code === 'unauthorized' ? STRINGS.sessionEnded : error.message;
 
 export function SessionProvider({children}) {
   const queryClient = useQueryClient();

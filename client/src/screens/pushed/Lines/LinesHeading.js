@@ -11,6 +11,7 @@ import {
 import {useFilterLabel} from '../../../hooks/useFilterLabel';
 import {useFormat} from '../../../hooks/useFormat';
 import {activeFilters} from '../../../utils/filters';
+import {Columns} from '../../shared/Columns';
 
 function FilterLine({dimension, keys}) {
   return (
@@ -21,21 +22,24 @@ function FilterLine({dimension, keys}) {
 }
 
 // The figure that the lines prove, and whose it is.
-export function LinesHeading({figure, firstPage}) {
+export function LinesHeading({figure, firstPage, children}) {
   const format = useFormat();
   const {metric, filters} = figure;
   return (
     <>
-      <HeroCard
-        icon={METRIC_LOOKS[metric].icon}
-        title={METRICS[metric].label}
-        caption={format.period(figure)}
-        value={format.figure(metric, firstPage.total)}
-        pill={counted(format, firstPage.count, LINE_NOUN)}>
-        {activeFilters(filters).map(([dimension, keys]) => (
-          <FilterLine key={dimension} dimension={dimension} keys={keys} />
-        ))}
-      </HeroCard>
+      <Columns>
+        <HeroCard
+          icon={METRIC_LOOKS[metric].icon}
+          title={METRICS[metric].label}
+          caption={format.period(figure)}
+          value={format.figure(metric, firstPage.total)}
+          pill={counted(format, firstPage.count, LINE_NOUN)}>
+          {activeFilters(filters).map(([dimension, keys]) => (
+            <FilterLine key={dimension} dimension={dimension} keys={keys} />
+          ))}
+        </HeroCard>
+        {children}
+      </Columns>
       {firstPage.costUnknown && (
         <Banner tone="warning" message={MESSAGES.costUnknown} />
       )}

@@ -89,6 +89,10 @@ function Lines({params, navigation}) {
   const asColumns =
     useLayout().textRoom >=
     ROOM_BEFORE_AMOUNTS + ROOM_PER_AMOUNT * fields.length;
+  const periods =
+    pair === 'periods'
+      ? {periodSpec: b, baseline: a}
+      : {periodSpec: {from, to}};
   const hasLines = lines.length > 0;
 
   const openInvoice = useCallback(
@@ -140,15 +144,9 @@ function Lines({params, navigation}) {
       <QueryState query={query}>
         {() => (
           <>
-            <LinesHeading figure={figure} firstPage={pages[0]} />
-            <NextSteps
-              scope={{
-                metric,
-                filters,
-                periodSpec: pair === 'periods' ? b : {from, to},
-              }}
-              baseline={pair === 'periods' ? a : undefined}
-            />
+            <LinesHeading figure={figure} firstPage={pages[0]}>
+              <NextSteps scope={{metric, filters, ...periods}} />
+            </LinesHeading>
             {!hasLines && <EmptyState message={MESSAGES.noInvoices} />}
           </>
         )}

@@ -1,14 +1,28 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {Chip, ChipRow} from '../../../components';
+import {Card, Chip, ChipRow} from '../../../components';
 import {ROUTES} from '../../../constants/routes';
 import {EXPLORE} from '../../../constants/strings/reports';
-import {ExploreSheet, useQuestion} from '../../shared/ExploreSheet';
+import {useLayout} from '../../../hooks/useLayout';
+import {fillsColumn} from '../../shared/Columns';
+import {
+  ExploreOptions,
+  ExploreSheet,
+} from '../../shared/explore/ExploreOptions';
+import {useQuestion} from '../../shared/explore/useQuestion';
 
-export function NextSteps({scope, baseline}) {
+export function NextSteps({scope}) {
   const navigation = useNavigation();
+  const {isWide} = useLayout();
   const [isOpen, setOpen] = useState(false);
-  const {title, params} = useQuestion(scope, baseline);
+  const {title, params} = useQuestion(scope);
+  if (isWide) {
+    return (
+      <Card flush style={fillsColumn}>
+        <ExploreOptions scope={scope} />
+      </Card>
+    );
+  }
   return (
     <ChipRow>
       <Chip
@@ -24,7 +38,6 @@ export function NextSteps({scope, baseline}) {
         <ExploreSheet
           title={EXPLORE.explore}
           scope={scope}
-          baseline={baseline}
           onClose={() => setOpen(false)}
         />
       )}

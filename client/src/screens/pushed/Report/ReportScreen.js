@@ -24,7 +24,7 @@ import {ReportFigures, changeSentence} from '../../shared/ReportFigures';
 import {TablePage} from '../../shared/table/TablePage';
 import {TableTools} from '../../shared/table/TableTools';
 import {useRowSearch} from '../../shared/table/useRowSearch';
-import {useExplore} from '../../shared/useExplore';
+import {useExplore} from '../../shared/explore/useExplore';
 import {withParams} from '../../shared/withParams';
 import {Builder} from './Builder';
 import {TopChart} from './TopChart';
@@ -46,7 +46,7 @@ function ChangeTile({metric, total, onPress}) {
       label={REPORT_COLUMNS.change}
       value={format.change(metric, total.change)}
       shortValue={format.change(metric, total.change, 'shortMoney')}
-      note={changeSentence(format, total)}
+      note={changeSentence(format, metric, total)}
       onPress={onPress}
     />
   );

@@ -1,13 +1,14 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {REPORT_COLUMNS} from '../../../../../common/figures.js';
 import {CHART_ROWS} from '../../../../../common/limits.js';
 import {Card, LegendItem, Row, spanOf} from '../../../components';
 import {REPORTS} from '../../../constants/strings/reports';
+import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
 import {Columns} from '../../shared/Columns';
-import {RankedBar, yearBars} from '../../shared/RankedBar';
+import {RankedBar} from '../../shared/RankedBar';
 import {rowKey, rowTitles} from '../../shared/rowTitles';
 
 export const TopChart = memo(function Chart({report, rows, drill}) {
@@ -22,7 +23,7 @@ export const TopChart = memo(function Chart({report, rows, drill}) {
         title={`${index + 1}. ${title}`}
         detail={detail}
         value={format.figure(report.metric, row.current)}
-        bars={yearBars(row)}
+        row={row}
         span={span}
         onPress={() => drill.open('current', row)}
       />
@@ -30,13 +31,13 @@ export const TopChart = memo(function Chart({report, rows, drill}) {
   });
   const half = Math.ceil(bars.length / 2);
   const legend = (
-    <Row gap="md" wrap>
+    <Row gap="md" style={styles.legend}>
       <LegendItem color="current" label={REPORT_COLUMNS.current} />
       <LegendItem color="previous" label={REPORT_COLUMNS.lastYear} />
     </Row>
   );
   return (
-    <Card icon="chart-gantt" title={REPORTS.top(CHART_ROWS)}>
+    <Card icon="chart-gantt" title={REPORTS.top(CHART_ROWS)} action={legend}>
       {isWide && bars.length > CHART_ROWS / 2 ? (
         <Columns gap="xl">
           <View>{bars.slice(0, half)}</View>
@@ -45,7 +46,8 @@ export const TopChart = memo(function Chart({report, rows, drill}) {
       ) : (
         <View>{bars}</View>
       )}
-      {legend}
     </Card>
   );
 });
+
+const styles = StyleSheet.create({legend: {marginRight: SPACE.sm}});

@@ -22,9 +22,10 @@ import {compareParams} from '../../shared/paramSchemas';
 import {periodOf} from '../../shared/periods/presets';
 import {TablePage} from '../../shared/table/TablePage';
 import {useRowSearch} from '../../shared/table/useRowSearch';
-import {useExplore} from '../../shared/useExplore';
+import {useExplore} from '../../shared/explore/useExplore';
 import {withParams} from '../../shared/withParams';
 import {Bridge} from './Bridge';
+import {CompareFigures} from './CompareFigures';
 import {OneSection} from './OneSection';
 import {PeriodPair} from './PeriodPair';
 import {Sections} from './Sections';
@@ -63,8 +64,8 @@ function Compare({params, navigation}) {
   const answer = shownData(query);
   const noun = GROUPINGS[COMPARE_SUBJECTS[subject]];
 
-  const drill = useComparisonDrill(comparison, specs.b);
-  const {explore, sheet} = useExplore(drill, specs.a);
+  const drill = useComparisonDrill(comparison, specs);
+  const {explore, sheet} = useExplore(drill);
   const {found, noMatch, ...searching} = useRowSearch(
     answer?.[section]?.rows ?? NO_ROWS,
   );
@@ -86,43 +87,41 @@ function Compare({params, navigation}) {
   const pushSection = name =>
     navigation.push(ROUTES.comparison, {...params, section: name});
 
-  const results = () => (
-    <>
-      {section ? (
-        <>
-          <Segmented
-            label={COMPARE.section}
-            options={SECTIONS}
-            value={section}
-            onChange={showSection}
-          />
-          <OneSection
-            name={section}
-            answer={answer}
-            noun={noun}
-            searching={searching}
-            onSection={showSection}
-          />
-        </>
-      ) : (
-        <>
-          <Bridge
-            answer={answer}
-            noun={noun}
-            drill={drill}
-            onSection={pushSection}
-          />
-          <Sections
-            answer={answer}
-            noun={noun}
-            drill={drill}
-            explore={explore}
-            onSection={pushSection}
-          />
-        </>
-      )}
-    </>
-  );
+  const results = () =>
+    section ? (
+      <>
+        <Segmented
+          label={COMPARE.section}
+          options={SECTIONS}
+          value={section}
+          onChange={showSection}
+        />
+        <OneSection
+          name={section}
+          answer={answer}
+          noun={noun}
+          searching={searching}
+          onSection={showSection}
+        />
+      </>
+    ) : (
+      <>
+        <CompareFigures answer={answer} periods={comparison} drill={drill} />
+        <Bridge
+          answer={answer}
+          noun={noun}
+          drill={drill}
+          onSection={pushSection}
+        />
+        <Sections
+          answer={answer}
+          noun={noun}
+          drill={drill}
+          explore={explore}
+          onSection={pushSection}
+        />
+      </>
+    );
 
   return (
     <TablePage

@@ -15,6 +15,10 @@ import {presetLabel} from '../../shared/periods/presets';
 
 const SIDES = LINES.sides.periods;
 
+// A period that needs two lines then breaks between its dates.
+const wholeDates = period =>
+  period.replace(/ /g, '\u00a0').replace('–\u00a0', '– ');
+
 // `specs` are the two periods as chosen, and `periods` their dates.
 export function PeriodPair({specs, periods, onChange}) {
   const styles = useStyles();
@@ -38,7 +42,7 @@ export function PeriodPair({specs, periods, onChange}) {
             </Row>
             <Text variant="strong">{presetLabel(specs[side])}</Text>
             <Text variant="caption" color="muted">
-              {format.period(periods[side])}
+              {wholeDates(format.period(periods[side]))}
             </Text>
           </Touchable>
         ))}

@@ -24,7 +24,9 @@ export function MetricTile({metric, scope}) {
       label={METRICS[metric].label}
       value={isLoading ? PENDING : format.figure(metric, total?.current)}
       shortValue={format.figure(metric, total?.current, 'shortMoney')}
-      note={(total && changeSentence(format, total)) ?? format.period(scope)}
+      note={
+        (total && changeSentence(format, metric, total)) ?? format.period(scope)
+      }
       onPress={() => drill.open('current')}
     />
   );

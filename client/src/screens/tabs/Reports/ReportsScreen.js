@@ -34,6 +34,7 @@ function Overview({params, navigation}) {
   const report = useMemo(() => topReport(scope, 'customer'), [scope]);
   const query = useOverviewReport(report);
   const drill = useReportDrill(report);
+  const isForVisits = user.role === 'rep';
   const tileMetrics = (
     can(user, 'viewCost')
       ? ['grossProfit', 'returns']
@@ -86,11 +87,12 @@ function Overview({params, navigation}) {
                 <MetricTile key={metric} metric={metric} scope={scope} />
               ))}
             </ReportFigures>
+            {isForVisits && <BeforeVisit navigation={navigation} />}
             <Columns>
               <MonthsCard scope={scope} navigation={navigation} />
               <TopCard scope={scope} params={params} navigation={navigation} />
             </Columns>
-            <BeforeVisit navigation={navigation} />
+            {!isForVisits && <BeforeVisit navigation={navigation} />}
             <MoreReports params={params} navigation={navigation} />
           </>
         )}

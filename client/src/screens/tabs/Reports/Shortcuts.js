@@ -1,11 +1,13 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {METRICS, metricsFor} from '../../../../../common/metrics.js';
 import {Card, ListRow, OptionPicker} from '../../../components';
 import {ROUTES} from '../../../constants/routes';
 import {METRIC_LOOKS} from '../../../constants/salesLooks';
 import {REPORTS} from '../../../constants/strings/reports';
+import {useLayout} from '../../../hooks/useLayout';
 import {useSession} from '../../../hooks/useSession';
-import {questionAbout} from '../../shared/ExploreSheet';
+import {questionAbout} from '../../shared/explore/useQuestion';
 
 const NONE_CHOSEN = [];
 
@@ -39,22 +41,31 @@ export function BeforeVisit({navigation}) {
 
 export function MoreReports({params: {periodSpec, filters}, navigation}) {
   const {user} = useSession();
+  const {isWide} = useLayout();
   return (
     <Card flush icon="view-grid-outline" title={REPORTS.moreReports}>
-      {metricsFor(user)
-        .filter(metric => metric !== 'netSales')
-        .map(metric => (
-          <ListRow
-            key={metric}
-            divider
-            {...METRIC_LOOKS[metric]}
-            title={METRICS[metric].label}
-            subtitle={REPORTS.metricHints[metric]}
-            onPress={() =>
-              navigation.push(ROUTES.report, {metric, periodSpec, filters})
-            }
-          />
-        ))}
+      <View style={isWide && styles.grid}>
+        {metricsFor(user)
+          .filter(metric => metric !== 'netSales')
+          .map(metric => (
+            <View key={metric} style={isWide && styles.half}>
+              <ListRow
+                divider
+                {...METRIC_LOOKS[metric]}
+                title={METRICS[metric].label}
+                subtitle={REPORTS.metricHints[metric]}
+                onPress={() =>
+                  navigation.push(ROUTES.report, {metric, periodSpec, filters})
+                }
+              />
+            </View>
+          ))}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  half: {width: '50%'},
+});

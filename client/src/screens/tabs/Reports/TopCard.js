@@ -20,9 +20,9 @@ import {useSession} from '../../../hooks/useSession';
 import {isWorthSplitting} from '../../../utils/filters';
 import {ChangeBadge} from '../../shared/ChangeBadge';
 import {fillsColumn} from '../../shared/Columns';
-import {RankedBar, yearBars} from '../../shared/RankedBar';
+import {RankedBar} from '../../shared/RankedBar';
 import {rowKey} from '../../shared/rowTitles';
-import {useExplore} from '../../shared/useExplore';
+import {useExplore} from '../../shared/explore/useExplore';
 
 const TOP_ROWS = 5;
 
@@ -55,7 +55,7 @@ export function TopCard({scope, params, navigation}) {
               <RankedBar
                 title={row.labels[0]}
                 value={format.money(row.current)}
-                bars={yearBars(row)}
+                row={row}
                 span={span}
                 note={<ChangeBadge metric={report.metric} figures={row} />}
                 onPress={() => drill.open('current', row)}

@@ -1,8 +1,8 @@
 import {useCallback, useState} from 'react';
-import {ExploreSheet} from './ExploreSheet';
+import {ExploreSheet} from './ExploreOptions';
 
 // `explore(row, title)` opens the sheet for a row; the screen renders `sheet`.
-export function useExplore(drill, baseline) {
+export function useExplore(drill) {
   const [explored, setExplored] = useState(null);
   const explore = useCallback(
     (row, title) => setExplored({title, scope: drill.scopeOf(row)}),
@@ -11,11 +11,7 @@ export function useExplore(drill, baseline) {
   return {
     explore,
     sheet: explored && (
-      <ExploreSheet
-        {...explored}
-        baseline={baseline}
-        onClose={() => setExplored(null)}
-      />
+      <ExploreSheet {...explored} onClose={() => setExplored(null)} />
     ),
   };
 }
