@@ -1,7 +1,7 @@
 import {Children} from 'react';
 import {StyleSheet} from 'react-native';
-import {Row, Stack} from '../index';
 import {useLayout} from '../../hooks/useLayout';
+import {Row, Stack} from '../index';
 
 // Its children stand side by side on a wide screen, and in turn on a phone.
 export function Columns({children}) {

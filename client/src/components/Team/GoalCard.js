@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {MESSAGES} from '../../../../common/messages.js';
-import {Button, Card, Icon, Row, Stack, Text} from '../index';
 import {TEAM_STRINGS} from '../../constants/strings/team';
 import {useFormat} from '../../hooks/useFormat';
+import {Button, Card, Icon, Row, Stack, Text} from '../index';
 import {Stat} from './Stat';
 import {GoalBar, StandingBadge} from './standing';
 

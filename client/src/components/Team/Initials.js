@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../index';
 import {RADIUS} from '../../constants/theme';
 import {useColors} from '../../hooks/useTheme';
+import {Text} from '../index';
 
 // Not green, orange or red, which tell how a rep stands.
 const ACCENTS = ['blue', 'purple', 'teal', 'indigo'];

@@ -1,9 +1,9 @@
 import {MESSAGES} from '../../../../common/messages.js';
 import {quarterOf} from '../../../../common/quarters.js';
-import {Banner} from '../index';
 import {TEAM_STRINGS} from '../../constants/strings/team';
-import {useSession} from '../../hooks/useSession';
 import {useQuarter} from '../../hooks/useQuarter';
+import {useSession} from '../../hooks/useSession';
+import {Banner} from '../index';
 
 // Leads from a quarter that no invoice has reached to the last one with sales.
 export function LatestQuarterBanner() {

@@ -1,9 +1,9 @@
 import {quarterPeriod} from '../../../../common/quarters.js';
-import {Row} from '../index';
 import {GOAL_STRINGS, TEAM_STRINGS} from '../../constants/strings/team';
 import {useFormat} from '../../hooks/useFormat';
-import {SalesStat, Stat} from './Stat';
 import {useTeamLinks} from '../../hooks/useTeamLinks';
+import {Row} from '../index';
+import {SalesStat, Stat} from './Stat';
 
 // What a rep of the goal plan sold last quarter and a year ago.
 export function PastSales({rep: {repCode, name, lastQuarter, lastYear}}) {

@@ -5,6 +5,12 @@ import {
   quarterPeriod,
   shiftQuarters,
 } from '../../../../common/quarters.js';
+import {TEAM_STRINGS} from '../../constants/strings/team';
+import {RADIUS, SIZE, SPACE} from '../../constants/theme';
+import {useFormat} from '../../hooks/useFormat';
+import {useLayout} from '../../hooks/useLayout';
+import {useSession} from '../../hooks/useSession';
+import {themedStyles} from '../../hooks/useTheme';
 import {
   Button,
   ChoiceRow,
@@ -15,12 +21,6 @@ import {
   Text,
   Touchable,
 } from '../index';
-import {TEAM_STRINGS} from '../../constants/strings/team';
-import {RADIUS, SIZE, SPACE} from '../../constants/theme';
-import {useFormat} from '../../hooks/useFormat';
-import {useLayout} from '../../hooks/useLayout';
-import {useSession} from '../../hooks/useSession';
-import {themedStyles} from '../../hooks/useTheme';
 
 function QuarterSheet({quarter, onChoose, onClose}) {
   const format = useFormat();

@@ -1,11 +1,11 @@
-import {HeroCard} from '../index';
 import {TEAM_STRINGS} from '../../constants/strings/team';
 import {useFormat} from '../../hooks/useFormat';
-import {goalPercent, iconOf} from './standing';
 import {useTeamLinks} from '../../hooks/useTeamLinks';
+import {HeroCard} from '../index';
+import {goalPercent} from './standing';
 
 // `figures` are the team's total, or one rep's.
-export function SalesHero({title, figures, clock}) {
+export function SalesHero({title, figures, clock, children}) {
   const format = useFormat();
   const links = useTeamLinks();
   return (
@@ -15,8 +15,9 @@ export function SalesHero({title, figures, clock}) {
       caption={format.period(clock)}
       value={format.money(figures.netSales)}
       pill={figures.status && TEAM_STRINGS.ofGoal(goalPercent(format, figures))}
-      pillIcon={iconOf(figures)}
-      onPress={() => links.lines(clock, figures.repCode)}
-    />
+      pillIcon="flag-checkered"
+      onPress={() => links.lines(clock, figures.repCode)}>
+      {children}
+    </HeroCard>
   );
 }

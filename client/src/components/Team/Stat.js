@@ -1,21 +1,32 @@
 import {StyleSheet, View} from 'react-native';
-import {FitText, Text, Touchable} from '../index';
 import {TEAM_STRINGS} from '../../constants/strings/team';
 import {RADIUS, SIZE} from '../../constants/theme';
 import {useFormat} from '../../hooks/useFormat';
+import {FitText, Text, Touchable} from '../index';
 
 // A figure under its label. With `onPress` it is a link, named by `spoken`.
-export function Stat({label, value, short, spoken, align, style, onPress}) {
+export function Stat({
+  label,
+  note,
+  value,
+  short,
+  spoken,
+  align,
+  style,
+  onPress,
+}) {
   const Frame = onPress ? Touchable : View;
+  const caption = text =>
+    text ? (
+      <Text variant="caption" color="muted" align={align}>
+        {text}
+      </Text>
+    ) : null;
   return (
     <Frame
       style={[styles.stat, style]}
       {...(onPress && {label: spoken, onPress: () => onPress()})}>
-      {label ? (
-        <Text variant="caption" color="muted" align={align}>
-          {label}
-        </Text>
-      ) : null}
+      {caption(label)}
       <FitText
         digits
         variant="strong"
@@ -24,6 +35,7 @@ export function Stat({label, value, short, spoken, align, style, onPress}) {
         short={short}>
         {value}
       </FitText>
+      {caption(note)}
     </Frame>
   );
 }

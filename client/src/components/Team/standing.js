@@ -1,7 +1,6 @@
 import {shownPercentOfGoal} from '../../../../common/goals.js';
-import {Badge, ProgressBar} from '../index';
 import {TEAM_STRINGS} from '../../constants/strings/team';
-import {useFormat} from '../../hooks/useFormat';
+import {Badge, ProgressBar} from '../index';
 
 // A standing is the server's {status, pctOfGoal, remaining, surplus, pace}.
 const LOOKS = {
@@ -14,8 +13,6 @@ const LOOKS = {
 
 export const barColorOf = ({status}) => LOOKS[status]?.bar ?? 'current';
 
-export const iconOf = ({status}) => LOOKS[status]?.icon;
-
 export const goalPercent = (format, {pctOfGoal}) =>
   format.percent(pctOfGoal === null ? null : shownPercentOfGoal(pctOfGoal));
 
@@ -27,24 +24,22 @@ export const againstTarget = (format, count, target) =>
 const gapOf = ({status, surplus, remaining, pace}) =>
   ({met: surplus, missed: remaining})[status] ?? Math.abs(pace?.aheadBy ?? 0);
 
-// `withGap` also says by how much, and `figure` follows the status.
-export function StandingBadge({standing, withGap, figure}) {
-  const format = useFormat();
-  const {status} = standing;
-  if (!status) {
-    return <Badge title={TEAM_STRINGS.noGoal} />;
-  }
-  const {tone, icon} = LOOKS[status];
-  const gap = withGap && gapOf(standing);
-  const title = gap
-    ? TEAM_STRINGS.gap[status](format.shortMoney(gap))
-    : TEAM_STRINGS.statuses[status];
-  return (
-    <Badge
-      tone={tone}
-      icon={icon}
-      title={figure ? `${title} · ${figure}` : title}
-    />
+// The status, and by how much.
+export function gapText(format, standing) {
+  const gap = gapOf(standing);
+  return gap
+    ? TEAM_STRINGS.gap[standing.status](format.shortMoney(gap))
+    : TEAM_STRINGS.statuses[standing.status];
+}
+
+export function StandingBadge({
+  standing: {status},
+  title = TEAM_STRINGS.statuses[status],
+}) {
+  return status ? (
+    <Badge tone={LOOKS[status].tone} icon={LOOKS[status].icon} title={title} />
+  ) : (
+    <Badge title={TEAM_STRINGS.noGoal} />
   );
 }
 

@@ -30,10 +30,11 @@ export const TEAM_STRINGS = {
   ofGoal: percent => `${percent} of goal`,
   placements: 'Placements',
   lastYear: 'Last year',
+  goalAndGap: (goal, gap) => `Goal ${goal} · ${gap}`,
   outOf: (count, target) => `${count} of ${target}`,
   onTrack: {running: 'On pace', closed: 'Met goal', upcoming: 'With a goal'},
-  onTrackNote: 'of reps with a goal',
-  repsNote: 'of all reps',
+  onTrackNote: 'reps with a goal',
+  repsNote: 'reps',
   placementsNote: (count, target) => `${count} of ${target} where targeted`,
   provisionalNote: 'Some are provisional',
   targetNote: 'against the target',
@@ -61,7 +62,7 @@ export const TEAM_STRINGS = {
   shortBy: 'Short by',
   overBy: 'Over by',
   paceMethod: ({daysElapsed, days, daysLeft}, asOf, expected) =>
-    `Pace spreads the goal evenly over the calendar days. Through ${asOf}, ${daysElapsed} of ${days} have passed, so ${expected} is due (the mark on the bar), with ${counted(daysLeft, 'day')} to go.`,
+    `Pace spreads the goal evenly over the quarter's ${days} calendar days. By ${asOf}, day ${daysElapsed}, ${expected} is due: the mark on the bar. ${counted(daysLeft, 'day')} to go.`,
   earlyDays: 'This early, one invoice can change it.',
   countsOnly: (withGoal, all, amount) =>
     `Counts the ${withGoal} of ${all} reps with a goal, who sold ${amount}.`,
@@ -106,7 +107,7 @@ export const TEAM_STRINGS = {
   placementCount: count => counted(count, 'placement'),
   history: 'Last eight quarters',
   historyCaption: 'The mark on each bar is its goal',
-  goalAmount: amount => `Goal ${amount}`,
+  ofAmount: amount => `of ${amount}`,
 
   placementRule: `An item that a customer had not bought in the ${PLACEMENT_MONTHS} months before.`,
   searchPlacements: 'Search customers or items',
@@ -164,7 +165,7 @@ export const GOAL_STRINGS = {
     lastQuarterGoal: "Last quarter's goals",
     lastYearSales: "Last year's sales",
   },
-  percent: 'Plus a percentage',
+  percent: 'Plus (%)',
   percentProblem: 'Enter a percentage above -100, such as 5.',
   fillIn: 'Fill in',
   filled: (count, all) =>

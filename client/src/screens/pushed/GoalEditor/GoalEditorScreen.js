@@ -14,13 +14,13 @@ import {
   useConfirm,
   useLeaveGuard,
 } from '../../../components';
+import {PastSales} from '../../../components/Team/PastSales';
+import {QuarterPicker} from '../../../components/Team/QuarterPicker';
 import {GOAL_STRINGS, TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
 import {isConflict, useChangeGoal, useGoalPlan} from '../../../hooks/useGoals';
+import {useQuarter} from '../../../hooks/useQuarter';
 import {useSession} from '../../../hooks/useSession';
-import {GoalHistory} from './GoalHistory';
-import {PastSales} from '../../../components/Team/PastSales';
-import {RepChooser} from './RepChooser';
 import {
   EXAMPLE_CENTS,
   asTyped,
@@ -28,8 +28,8 @@ import {
   goalForm,
   typedTarget,
 } from '../../../utils/goalForms';
-import {QuarterPicker} from '../../../components/Team/QuarterPicker';
-import {useQuarter} from '../../../hooks/useQuarter';
+import {GoalHistory} from './GoalHistory';
+import {RepChooser} from './RepChooser';
 
 function Targets({rep, control, onSubmit}) {
   const format = useFormat();

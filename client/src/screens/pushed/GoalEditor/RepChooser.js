@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Card, ListRow, Sheet} from '../../../components';
+import {Initials} from '../../../components/Team/Initials';
 import {GOAL_STRINGS, TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
-import {Initials} from '../../../components/Team/Initials';
 import {targetsText} from '../../../utils/goalForms';
 
 function RepLine({rep, ...props}) {

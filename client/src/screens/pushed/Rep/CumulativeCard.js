@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 import {lastYearPeriod} from '../../../../../common/periods.js';
 import {Card, Row, Segmented, Stack} from '../../../components';
+import {SalesStat, Stat} from '../../../components/Team/Stat';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
-import {SalesStat, Stat} from '../../../components/Team/Stat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 import {CumulativeChart, SeriesLine} from './CumulativeChart';
 

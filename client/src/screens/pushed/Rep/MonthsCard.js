@@ -1,12 +1,12 @@
 import {Card, ProgressBar, Row, Stack, Text} from '../../../components';
+import {SalesStat, Stat} from '../../../components/Team/Stat';
+import {goalPercent} from '../../../components/Team/standing';
 import {STRINGS} from '../../../constants/strings/shared';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
-import {themedStyles} from '../../../hooks/useTheme';
-import {SalesStat, Stat} from '../../../components/Team/Stat';
-import {goalPercent} from '../../../components/Team/standing';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {themedStyles} from '../../../hooks/useTheme';
 
 function Month({month, repCode}) {
   const styles = useStyles();

@@ -16,11 +16,11 @@ import {
   Text,
   shownData,
 } from '../../../components';
+import {Columns} from '../../../components/Team/Columns';
 import {STRINGS} from '../../../constants/strings/shared';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
-import {Columns} from '../../../components/Team/Columns';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 
 const GROUPINGS = PLACEMENT_GROUPINGS.map(value => ({
@@ -63,7 +63,7 @@ const Placement = memo(({placement, page, isFirst, isLast}) => {
           />
         )}
         <ListRow
-          divider
+          divider={isFirst}
           title={placement[side.other]}
           subtitle={TEAM_STRINGS.invoiceOn(
             invoiceNumber,

@@ -8,18 +8,18 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import {TEAM_STRINGS} from '../../../constants/strings/team';
-import {RADIUS, SIZE, SPACE} from '../../../constants/theme';
-import {useFormat} from '../../../hooks/useFormat';
-import {useLayout} from '../../../hooks/useLayout';
-import {themedStyles} from '../../../hooks/useTheme';
 import {SalesStat} from '../../../components/Team/Stat';
 import {
   StandingBadge,
   barColorOf,
   goalPercent,
 } from '../../../components/Team/standing';
+import {TEAM_STRINGS} from '../../../constants/strings/team';
+import {RADIUS, SIZE, SPACE} from '../../../constants/theme';
+import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {themedStyles} from '../../../hooks/useTheme';
 
 function Quarter({figures, largest, repCode, onChoose}) {
   const styles = useStyles();
@@ -28,6 +28,7 @@ function Quarter({figures, largest, repCode, onChoose}) {
   const {isWide} = useLayout();
   const {quarter, netSales, netSalesTarget} = figures;
   const label = TEAM_STRINGS.quarter(quarter);
+  const isSettled = ['met', 'missed'].includes(figures.status);
   const share = cents => (cents * 100) / largest;
   const bar = (
     <ProgressBar
@@ -42,11 +43,11 @@ function Quarter({figures, largest, repCode, onChoose}) {
         style={[styles.quarter, isWide && styles.wideQuarter]}
         onPress={() => onChoose(quarter)}>
         <Stack gap="sm">
-          <Row wrap spread={!isWide}>
+          <Row wrap spread>
             <Text variant="strong">{label}</Text>
             <StandingBadge
               standing={figures}
-              figure={goalPercent(format, figures)}
+              title={isSettled ? goalPercent(format, figures) : undefined}
             />
           </Row>
           {!isWide && bar}
@@ -56,9 +57,9 @@ function Quarter({figures, largest, repCode, onChoose}) {
       <SalesStat
         align="right"
         of={label}
-        label={
+        note={
           netSalesTarget &&
-          TEAM_STRINGS.goalAmount(format.wholeMoney(netSalesTarget))
+          TEAM_STRINGS.ofAmount(format.wholeMoney(netSalesTarget))
         }
         cents={netSales}
         onPress={() => links.lines(quarterPeriod(quarter), repCode)}
@@ -105,6 +106,6 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     borderRadius: RADIUS.chip,
   },
-  wideQuarter: {flex: 1.1},
+  wideQuarter: {flex: 1.2},
   wideBar: {flex: 3.6},
 }));

@@ -7,12 +7,12 @@ import {
   Stack,
   shownData,
 } from '../../../components';
-import {useDebounced} from '../../../hooks/useDebounced';
-import {usePlacements, useRepQuarter} from '../../../hooks/useTeam';
 import {Columns} from '../../../components/Team/Columns';
 import {LatestQuarterBanner} from '../../../components/Team/LatestQuarterBanner';
 import {QuarterPicker} from '../../../components/Team/QuarterPicker';
+import {useDebounced} from '../../../hooks/useDebounced';
 import {useQuarter} from '../../../hooks/useQuarter';
+import {usePlacements, useRepQuarter} from '../../../hooks/useTeam';
 import {CumulativeCard} from './CumulativeCard';
 import {MonthsCard} from './MonthsCard';
 import {PlacementsHeading, placementsList} from './Placements';

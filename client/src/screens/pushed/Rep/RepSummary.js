@@ -1,9 +1,9 @@
 import {Figures, Tile} from '../../../components';
-import {TEAM_STRINGS} from '../../../constants/strings/team';
-import {useFormat} from '../../../hooks/useFormat';
 import {GoalCard, NoGoalCard} from '../../../components/Team/GoalCard';
 import {SalesHero} from '../../../components/Team/SalesHero';
 import {againstTarget} from '../../../components/Team/standing';
+import {TEAM_STRINGS} from '../../../constants/strings/team';
+import {useFormat} from '../../../hooks/useFormat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 
 export function RepHeadline({rep, onShowPlacements}) {

@@ -6,15 +6,14 @@ import {
   Banner,
   Button,
   Card,
+  FieldFrame,
   FormField,
-  Row,
   Segmented,
-  Stack,
 } from '../../../components';
+import {Columns} from '../../../components/Team/Columns';
 import {GOAL_STRINGS} from '../../../constants/strings/team';
 import {SIZE} from '../../../constants/theme';
 import {useGoalSuggestions} from '../../../hooks/useGoals';
-import {Columns} from '../../../components/Team/Columns';
 import {prefillForm} from '../../../utils/goalForms';
 
 const BASES = GOAL_BASES.map(value => ({
@@ -41,35 +40,35 @@ export function Prefill({plan: {quarter, reps}, onFill}) {
     ),
   );
   return (
-    <Card icon="auto-fix" title={GOAL_STRINGS.prefill}>
+    <Card>
       <Columns>
-        <Segmented
-          label={GOAL_STRINGS.prefill}
-          options={BASES}
-          value={basis.value}
-          onChange={basis.onChange}
-        />
-        <Row style={styles.raise}>
-          <Stack grow>
-            <FormField
-              control={control}
-              name="percent"
-              aria-label={GOAL_STRINGS.percent}
-              placeholder={GOAL_STRINGS.percent}
-              icon="percent-outline"
-              keyboardType="numbers-and-punctuation"
-              boxStyle={styles.box}
-              onSubmitEditing={fill}
-            />
-          </Stack>
-          <Button
-            compact
-            variant="secondary"
-            title={GOAL_STRINGS.fillIn}
-            loading={suggestions.isPending}
-            onPress={fill}
+        <FieldFrame label={GOAL_STRINGS.prefill}>
+          <Segmented
+            label={GOAL_STRINGS.prefill}
+            options={BASES}
+            value={basis.value}
+            onChange={basis.onChange}
           />
-        </Row>
+        </FieldFrame>
+        <FormField
+          control={control}
+          name="percent"
+          label={GOAL_STRINGS.percent}
+          placeholder="0"
+          keyboardType="numbers-and-punctuation"
+          boxStyle={styles.box}
+          onSubmitEditing={fill}
+          trailing={
+            <Button
+              compact
+              variant="secondary"
+              icon="auto-fix"
+              title={GOAL_STRINGS.fillIn}
+              loading={suggestions.isPending}
+              onPress={fill}
+            />
+          }
+        />
       </Columns>
       {suggestions.error && (
         <Banner tone="negative" message={suggestions.error.message} />
@@ -79,6 +78,5 @@ export function Prefill({plan: {quarter, reps}, onFill}) {
 }
 
 const styles = StyleSheet.create({
-  raise: {alignItems: 'flex-start'},
   box: {minHeight: SIZE.touch},
 });

@@ -1,12 +1,12 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Card, FormField, Row, Stack, Text} from '../../../components';
+import {Initials} from '../../../components/Team/Initials';
+import {PastSales} from '../../../components/Team/PastSales';
 import {GOAL_STRINGS} from '../../../constants/strings/team';
 import {SIZE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLayout} from '../../../hooks/useLayout';
-import {Initials} from '../../../components/Team/Initials';
-import {PastSales} from '../../../components/Team/PastSales';
 import {conflictText} from '../../../utils/goalForms';
 
 const FIELDS = [

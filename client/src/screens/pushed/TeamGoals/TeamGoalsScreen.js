@@ -12,18 +12,19 @@ import {
   useConfirm,
   useLeaveGuard,
 } from '../../../components';
+import {Columns} from '../../../components/Team/Columns';
+import {QuarterPicker} from '../../../components/Team/QuarterPicker';
 import {ROUTES} from '../../../constants/routes';
 import {STRINGS} from '../../../constants/strings/shared';
 import {GOAL_STRINGS, TEAM_STRINGS} from '../../../constants/strings/team';
+import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {useGoalPlan} from '../../../hooks/useGoals';
+import {useQuarter} from '../../../hooks/useQuarter';
+import {typedTarget} from '../../../utils/goalForms';
 import {Prefill} from './Prefill';
 import {RepTargets} from './RepTargets';
-import {typedTarget} from '../../../utils/goalForms';
 import {useTeamGoalsForm} from './useTeamGoalsForm';
-import {Columns} from '../../../components/Team/Columns';
-import {QuarterPicker} from '../../../components/Team/QuarterPicker';
-import {useQuarter} from '../../../hooks/useQuarter';
 
 function TypedTotal({control}) {
   const format = useFormat();
@@ -119,4 +120,6 @@ export function TeamGoalsScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({total: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  total: {flexGrow: 1, alignContent: 'center', marginRight: SPACE.xs},
+});

@@ -1,12 +1,12 @@
 import {daysBetween} from '../../../../../common/days.js';
 import {quarterPeriod, shiftQuarters} from '../../../../../common/quarters.js';
 import {Card, ListRow} from '../../../components';
+import {goalPercent} from '../../../components/Team/standing';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
+import {useQuarter} from '../../../hooks/useQuarter';
 import {useSession} from '../../../hooks/useSession';
 import {useTeam} from '../../../hooks/useTeam';
-import {goalPercent} from '../../../components/Team/standing';
-import {useQuarter} from '../../../hooks/useQuarter';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 
 const TURN_DAYS = 21;

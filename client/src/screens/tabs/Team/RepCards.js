@@ -11,28 +11,26 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import {TEAM_STRINGS} from '../../../constants/strings/team';
-import {SPACE} from '../../../constants/theme';
-import {useFormat} from '../../../hooks/useFormat';
 import {Initials} from '../../../components/Team/Initials';
 import {
   GoalBar,
   StandingBadge,
+  gapText,
   goalPercent,
 } from '../../../components/Team/standing';
+import {TEAM_STRINGS} from '../../../constants/strings/team';
+import {SPACE} from '../../../constants/theme';
+import {useFormat} from '../../../hooks/useFormat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 import {RepGoal, RepPlacements, RepSales} from './RepFigures';
 import {REP_COLUMNS, directionOf, sortAfterTap} from './repOrder';
 
-export function RepCardsHeading({sort, onSort}) {
+export function SortChip({sort, onSort}) {
   const [isOpen, setOpen] = useState(false);
   const sorted = parseSort(sort).column;
   const direction = directionOf(sort);
   return (
-    <Row spread>
-      <Text variant="section" heading={2}>
-        {TEAM_STRINGS.reps}
-      </Text>
+    <>
       <Chip
         opens
         icon={direction.icon}
@@ -64,7 +62,7 @@ export function RepCardsHeading({sort, onSort}) {
           })}
         </Sheet>
       )}
-    </Row>
+    </>
   );
 }
 
@@ -87,7 +85,7 @@ export function RepCard({rep, team}) {
           links.rep({repCode: rep.repCode, quarter: team.quarter})
         }>
         <Row>
-          <StandingBadge withGap standing={rep} />
+          <StandingBadge standing={rep} title={gapText(format, rep)} />
         </Row>
       </ListRow>
       <Stack gap="sm" style={styles.figures}>

@@ -1,8 +1,8 @@
+import {SalesStat, Stat} from '../../../components/Team/Stat';
+import {againstTarget} from '../../../components/Team/standing';
 import {STRINGS} from '../../../constants/strings/shared';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
-import {SalesStat, Stat} from '../../../components/Team/Stat';
-import {againstTarget} from '../../../components/Team/standing';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 
 // The figures that a rep's card and a rep's table row share.

@@ -1,17 +1,18 @@
 import {View} from 'react-native';
 import {parseSort} from '../../../../../common/sorting.js';
 import {Card, Icon, Row, Stack, Text, Touchable} from '../../../components';
-import {TEAM_STRINGS} from '../../../constants/strings/team';
-import {RADIUS, SIZE, SPACE} from '../../../constants/theme';
-import {useFormat} from '../../../hooks/useFormat';
-import {themedStyles} from '../../../hooks/useTheme';
 import {Initials} from '../../../components/Team/Initials';
 import {
   GoalBar,
   StandingBadge,
+  gapText,
   goalPercent,
 } from '../../../components/Team/standing';
+import {TEAM_STRINGS} from '../../../constants/strings/team';
+import {RADIUS, SIZE, SPACE} from '../../../constants/theme';
+import {useFormat} from '../../../hooks/useFormat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {themedStyles} from '../../../hooks/useTheme';
 import {RepGoal, RepPlacements, RepSales} from './RepFigures';
 import {REP_COLUMNS, directionOf, sortAfterTap} from './repOrder';
 
@@ -73,7 +74,7 @@ function RepRow({rep, team}) {
           <Text variant="strong" digits>
             {goalPercent(format, rep)}
           </Text>
-          <StandingBadge withGap standing={rep} />
+          <StandingBadge standing={rep} title={gapText(format, rep)} />
         </Row>
         {rep.goal && <GoalBar standing={rep} clock={team.clock} />}
       </Stack>

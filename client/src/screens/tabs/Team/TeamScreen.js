@@ -1,24 +1,52 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {
+  Button,
   CachedBanner,
   ListPage,
   QueryState,
   ReportActions,
+  Row,
+  Text,
   shownData,
 } from '../../../components';
-import {TEAM_STRINGS} from '../../../constants/strings/team';
-import {useLayout} from '../../../hooks/useLayout';
-import {useSession} from '../../../hooks/useSession';
-import {useTeam} from '../../../hooks/useTeam';
-import {RepPage} from '../../pushed/Rep/RepScreen';
-import {QuarterTurn} from './QuarterTurn';
-import {RepCard, RepCardsHeading} from './RepCards';
-import {RepTable} from './RepTable';
-import {TeamSummary} from './TeamSummary';
-import {DEFAULT_SORT, sortReps} from './repOrder';
 import {LatestQuarterBanner} from '../../../components/Team/LatestQuarterBanner';
 import {QuarterPicker} from '../../../components/Team/QuarterPicker';
+import {TEAM_STRINGS} from '../../../constants/strings/team';
+import {SPACE} from '../../../constants/theme';
+import {useLayout} from '../../../hooks/useLayout';
 import {useQuarter} from '../../../hooks/useQuarter';
+import {useSession} from '../../../hooks/useSession';
+import {useTeam} from '../../../hooks/useTeam';
+import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {RepPage} from '../../pushed/Rep/RepScreen';
+import {QuarterTurn} from './QuarterTurn';
+import {RepCard, SortChip} from './RepCards';
+import {RepTable} from './RepTable';
+import {TeamGoalCard, TeamSummary} from './TeamSummary';
+import {DEFAULT_SORT, sortReps} from './repOrder';
+
+function RepsHeading({team: {quarter, total}, children}) {
+  const links = useTeamLinks();
+  return (
+    <Row spread wrap style={styles.heading}>
+      <Text variant="header" heading={2}>
+        {TEAM_STRINGS.reps}
+      </Text>
+      <Row wrap>
+        {links.teamGoals && total.status && (
+          <Button
+            compact
+            variant="plain"
+            title={TEAM_STRINGS.editGoals}
+            onPress={() => links.teamGoals({quarter})}
+          />
+        )}
+        {children}
+      </Row>
+    </Row>
+  );
+}
 
 function TeamPage({role}) {
   const {isWide} = useLayout();
@@ -37,6 +65,7 @@ function TeamPage({role}) {
         data: isWide ? [] : reps,
         keyExtractor: rep => rep.repCode,
         renderItem: ({item}) => <RepCard rep={item} team={team} />,
+        ListFooterComponent: team && <TeamGoalCard team={team} />,
       }}>
       <QuarterPicker quarter={quarter} onChange={setQuarter} />
       <CachedBanner query={query} />
@@ -53,10 +82,11 @@ function TeamPage({role}) {
             <LatestQuarterBanner />
             <TeamSummary team={team} />
             <QuarterTurn />
-            {isWide ? (
+            <RepsHeading team={team}>
+              {!isWide && <SortChip sort={sort} onSort={setSort} />}
+            </RepsHeading>
+            {isWide && (
               <RepTable reps={reps} team={team} sort={sort} onSort={setSort} />
-            ) : (
-              <RepCardsHeading sort={sort} onSort={setSort} />
             )}
           </>
         )}
@@ -73,3 +103,5 @@ export function TeamScreen() {
     <TeamPage role={role} />
   );
 }
+
+const styles = StyleSheet.create({heading: {marginVertical: -SPACE.xs}});

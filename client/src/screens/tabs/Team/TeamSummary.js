@@ -1,9 +1,10 @@
 import {Figures, Text, Tile} from '../../../components';
+import {GoalCard, NoGoalCard} from '../../../components/Team/GoalCard';
+import {SalesHero} from '../../../components/Team/SalesHero';
+import {gapText} from '../../../components/Team/standing';
 import {STRINGS} from '../../../constants/strings/shared';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
-import {GoalCard, NoGoalCard} from '../../../components/Team/GoalCard';
-import {SalesHero} from '../../../components/Team/SalesHero';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 
 function repsOnTrack({clock, total, reps}) {
@@ -37,17 +38,23 @@ function placementsNote(format, {total, placementsProvisional}) {
 export function TeamSummary({team}) {
   const format = useFormat();
   const links = useTeamLinks();
-  const {quarter, clock, total, reps} = team;
-  const action = title =>
-    links.teamGoals && {title, onPress: () => links.teamGoals({quarter})};
+  const {quarter, clock, total} = team;
   return (
     <>
       <Figures>
         <SalesHero
           title={TEAM_STRINGS.teamNetSales}
           figures={total}
-          clock={clock}
-        />
+          clock={clock}>
+          {total.status && (
+            <Text variant="caption" color="onSolid">
+              {TEAM_STRINGS.goalAndGap(
+                format.shortMoney(total.netSalesTarget),
+                gapText(format, total),
+              )}
+            </Text>
+          )}
+        </SalesHero>
         <Tile
           icon="account-check"
           accent="purple"
@@ -67,25 +74,38 @@ export function TeamSummary({team}) {
           {TEAM_STRINGS.withoutRep(format.money(total.netSalesWithoutRep))}
         </Text>
       )}
-      {total.status ? (
-        <GoalCard
-          title={TEAM_STRINGS.teamGoal}
-          target={total.netSalesTarget}
-          standing={total}
-          clock={clock}
-          action={action(TEAM_STRINGS.editGoals)}
-          note={
-            total.repsWithGoal < reps.length &&
-            TEAM_STRINGS.countsOnly(
-              total.repsWithGoal,
-              reps.length,
-              format.money(total.netSalesWithGoal),
-            )
+      {!total.status && (
+        <NoGoalCard
+          action={
+            links.teamGoals && {
+              title: TEAM_STRINGS.setGoals,
+              onPress: () => links.teamGoals({quarter}),
+            }
           }
         />
-      ) : (
-        <NoGoalCard action={action(TEAM_STRINGS.setGoals)} />
       )}
     </>
+  );
+}
+
+export function TeamGoalCard({team: {clock, total, reps}}) {
+  const format = useFormat();
+  return (
+    total.status && (
+      <GoalCard
+        title={TEAM_STRINGS.teamGoal}
+        target={total.netSalesTarget}
+        standing={total}
+        clock={clock}
+        note={
+          total.repsWithGoal < reps.length &&
+          TEAM_STRINGS.countsOnly(
+            total.repsWithGoal,
+            reps.length,
+            format.money(total.netSalesWithGoal),
+          )
+        }
+      />
+    )
   );
 }
