@@ -83,7 +83,7 @@ export const IMPORT_CHOICES = {
   },
 };
 
-export const SKIP_REASONS = {
+const SKIP_REASONS = {
   title: 'above the header',
   empty: 'empty',
   header: 'repeated header',
@@ -97,4 +97,17 @@ export const SKIP_REASONS = {
   order: 'order',
 };
 
-export const MAX_UPLOAD_MEGABYTES = 200;
+// Such as "3 total, 1 empty".
+export const skippedText = skipped =>
+  Object.entries(skipped)
+    .map(([reason, count]) => `${count} ${SKIP_REASONS[reason]}`)
+    .join(', ');
+
+export const problemText = ({row, column, value, reason}) =>
+  `Row ${row}, ${column}: ${value ? JSON.stringify(value) : 'the value'} ${reason}.`;
+
+const MAX_UPLOAD_MEGABYTES = 200;
+
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 2 ** 20;
+
+export const UPLOAD_TOO_LARGE = `The file is over ${MAX_UPLOAD_MEGABYTES} MB. Compress it with gzip, or load it with "sales-reporting import".`;

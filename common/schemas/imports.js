@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import {IMPORT_CHOICES, IMPORT_FIELDS} from '../importFields.js';
-import {day, text} from './fields.js';
+import {VALIDATION_OPTIONS, day, text} from './fields.js';
 
 const choices = Object.entries(IMPORT_CHOICES).map(([name, {answers}]) => [
   name,
@@ -33,4 +33,21 @@ export const importOptions = Joi.object({
   encoding: text.max(40),
   sheet: text.max(100),
   replacePeriod,
+});
+
+// A form carries the options as JSON text.
+export const uploadForm = Joi.object({
+  options: Joi.string().custom((json, helpers) => {
+    try {
+      const {value, error} = importOptions.validate(
+        JSON.parse(json),
+        VALIDATION_OPTIONS,
+      );
+      return error
+        ? helpers.message('{#reason}', {reason: error.message})
+        : value;
+    } catch {
+      return helpers.message('options must be JSON');
+    }
+  }),
 });

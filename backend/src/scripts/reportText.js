@@ -6,7 +6,7 @@ import {column, spanText, totalRow} from '../services/exports/tables/parts.js';
 import {figureCells, figureColumns} from '../services/exports/tables/report.js';
 
 // An imported name must not move the cursor or recolour the terminal.
-const printable = text => text.replace(/\p{Cc}/gu, ' ');
+export const printable = text => text.replace(/\p{Cc}/gu, ' ');
 
 function tableText(columns, rows) {
   const grid = [

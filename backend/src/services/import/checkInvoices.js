@@ -4,16 +4,11 @@ import {
   linesAtOdds,
 } from '../../models/import/conflicts.js';
 import {BIT, fieldsOf} from './filledColumns.js';
+import {NAME_FOR_CODE} from './lineReader.js';
 import {PROBLEMS_LISTED, badRows, quoted} from './refusals.js';
 
 const YEARLY_ADVICE =
   'If invoice numbers start again each year, say so with --yearly-numbers.';
-
-const NAME_FOR_CODE = {
-  customer_id: 'customer_name',
-  rep_code: 'rep_name',
-  status: 'invoice_type',
-};
 
 const inOtherYears = (a, b) => a.slice(0, 4) !== b.slice(0, 4);
 

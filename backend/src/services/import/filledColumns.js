@@ -25,14 +25,17 @@ export const bitsOf = fields =>
 
 export const fieldsOf = bits => KEPT_FIELDS.filter(field => bits & BIT[field]);
 
+// A name that only served as the code is not lost with its column.
+const isOwnName = (name, code) => name && name !== code;
+
 export const filledBits = line =>
   (line.customerCode ? BIT.customer_id : 0) |
-  (line.customerName ? BIT.customer_name : 0) |
+  (isOwnName(line.customerName, line.customerCode) ? BIT.customer_name : 0) |
   (line.repCode ? BIT.rep_code : 0) |
-  (line.repName ? BIT.rep_name : 0) |
+  (isOwnName(line.repName, line.repCode) ? BIT.rep_name : 0) |
   (line.area ? BIT.area_code : 0) |
   (line.sku ? BIT.sku : 0) |
-  (line.description ? BIT.description : 0) |
+  (isOwnName(line.description, line.sku) ? BIT.description : 0) |
   (line.brand ? BIT.brand : 0) |
   (line.unit ? BIT.unit : 0) |
   (line.qty === null ? 0 : BIT.qty) |

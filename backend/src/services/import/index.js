@@ -2,7 +2,8 @@ import path from 'node:path';
 import {importOptions} from '../../../../common/schemas/imports.js';
 import {validated} from '../../errors.js';
 import {readRememberedChoices} from '../../models/import/history.js';
-import {readFile} from './readFile.js';
+import {readFile, withMapping} from './readFile.js';
+import {readInThread} from './readInThread.js';
 import {openSpool} from './spool.js';
 import {storeFile} from './storeFile.js';
 
@@ -14,6 +15,7 @@ export async function importFile(
   {
     source = path.basename(filePath),
     user,
+    inThread = false,
     onProgress = () => {},
     ...options
   } = {},
@@ -21,19 +23,22 @@ export async function importFile(
   const given = validated(importOptions, options);
   const spool = await openSpool(settings.dataDir);
   try {
-    const file = await readFile(
+    const file = await (inThread ? readInThread : readFile)(
       {
         filePath,
         given,
         choicesByHeaders: await readRememberedChoices(db),
         currency: settings.company.currency,
+        timeZone: settings.company.timeZone,
         descriptors: spool.descriptors,
       },
       onProgress,
     );
-    const summary = await db.asOwner(tx =>
-      storeFile(tx, {file, spool, source, user, now, onProgress}),
-    );
+    const summary = await db
+      .asOwner(tx =>
+        storeFile(tx, {file, spool, source, user, now, onProgress}),
+      )
+      .catch(withMapping(file));
     return {source, dryRun: given.dryRun, ...summary};
   } finally {
     await spool.close();

@@ -1,54 +1,55 @@
-import {createReadStream} from 'node:fs';
-import {createGunzip} from 'node:zlib';
-import {parse} from 'csv-parse';
+import {UserError} from '../../errors.js';
 import {bitsOf} from './filledColumns.js';
+import {findLayout, mappingOf} from './layout/index.js';
+import {NAME_FOR_CODE} from './lineReader.js';
+import {readRows} from './readRows.js';
+import {quoted} from './refusals.js';
 import {createStager} from './stager.js';
+import {openTables} from './tables/index.js';
 
-const cents = text => (text ? Math.round(Number(text) * 100) : null);
+function offeredFields(columns) {
+  const codesFromNames = Object.keys(NAME_FOR_CODE).filter(
+    code => columns[NAME_FOR_CODE[code]],
+  );
+  return [
+    ...Object.keys(columns),
+    ...codesFromNames,
+    ...(columns.unit_cost ? ['cost'] : []),
+  ];
+}
 
-// Reads a CSV file with the documented headers into the spool.
-export async function readFile({filePath, given, descriptors}) {
-  const stager = createStager(descriptors);
-  const bytes = createReadStream(filePath);
-  const text = filePath.endsWith('.gz') ? bytes.pipe(createGunzip()) : bytes;
-  let fields = [];
-  let row = 1;
-  for await (const cells of text.pipe(
-    parse({columns: names => (fields = names), trim: true}),
-  )) {
-    row += 1;
-    stager.add({
-      row,
-      number: cells.invoice_number,
-      day: cells.invoice_date,
-      type: cells.invoice_type || 'sale',
-      isVoid: cells.status === 'void',
-      lineNo: cells.line_no || null,
-      customerCode: cells.customer_id ?? cells.customer_name,
-      customerName: cells.customer_name,
-      repCode: cells.rep_code ?? cells.rep_name,
-      repName: cells.rep_name,
-      area: cells.area_code,
-      sku: cells.sku ?? cells.description,
-      description: cells.description,
-      brand: cells.brand,
-      unit: cells.unit,
-      qty: cells.qty || null,
-      amount: cents(cells.net_amount),
-      cost: cents(cells.cost),
-      promo: cents(cells.promo_amount) ?? 0,
-      isReturn: cells.is_return ? cells.is_return === 'true' : null,
-    });
+// A refusal from here on shows the columns that the file was read by.
+export const withMapping = mapping => error => {
+  if (error instanceof UserError) {
+    Object.assign(error.details, mappingOf(mapping));
   }
+  throw error;
+};
+
+// Reads a file's lines into the spool, and gives all else that storing them
+// needs. It takes and gives plain data, so that it can run in another thread.
+export async function readFile(request, onProgress) {
+  const {size, tables} = await openTables(request.filePath, request.given);
+  const layout = findLayout(tables, request);
+  const {table, columns, headersKey, remembered, map, notes} = layout;
+  const stager = createStager(request.descriptors);
+  const {skipped, formats} = await readRows(layout, request, {
+    onLine: stager.add,
+    onProgress: ({rows, bytesRead}) =>
+      onProgress({step: 'reading', rows, share: bytesRead && bytesRead / size}),
+  }).catch(withMapping(layout));
   return {
     ...stager.finish(),
-    given,
-    remembered: {},
-    headersKey: fields.join(),
-    columns: Object.fromEntries(fields.map(field => [field, field])),
-    offeredColumns: bitsOf(fields),
-    formats: {},
-    skipped: {},
-    notes: [],
+    ...mappingOf(layout),
+    given: request.given,
+    remembered,
+    map,
+    headersKey,
+    offeredColumns: bitsOf(offeredFields(columns)),
+    formats: {...formats, encoding: table.encoding, sheet: table.sheet},
+    skipped,
+    notes: columns.unit_cost
+      ? [...notes, `Cost is ${quoted(columns.unit_cost)} times the quantity.`]
+      : notes,
   };
 }

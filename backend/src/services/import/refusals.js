@@ -28,8 +28,7 @@ export const badRows = (problems, problemCount, advice = '') =>
 
 // What is wrong with one cell, as a reason that follows its value.
 export class BadValue {
-  constructor(reason, field) {
+  constructor(reason) {
     this.reason = reason;
-    this.field = field;
   }
 }

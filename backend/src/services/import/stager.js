@@ -1,34 +1,37 @@
 import {foldCode} from '../../../../common/codes.js';
+import {FILTER_DIMENSIONS} from '../../../../common/groupings.js';
+import {detached} from './cells/once.js';
 import {filledBits} from './filledColumns.js';
 import {spoolWriter} from './spool.js';
 
-// Past this many, mentions are forgotten and staged again when next seen, so
-// that a file with a new memo on every line does not fill the memory.
-const MENTIONS_REMEMBERED = 100000;
+// Past this many, codes are forgotten and staged again when next seen, so that
+// no file can fill the memory.
+const CODES_REMEMBERED = 100000;
 
 const ESCAPES = {'\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r'};
 const escaped = text => text.replace(/[\\\t\n\r]/g, sign => ESCAPES[sign]);
 const nullable = value => value ?? '\\N';
 const flag = value => (value ? 't' : 'f');
 
-const RUN_FIELDS = [
-  'number',
-  'type',
-  'isVoid',
-  'day',
-  'customerCode',
-  'customerName',
-  'repCode',
-  'repName',
-  'area',
-];
+const haveSameHead = (a, b) =>
+  a.number === b.number &&
+  a.type === b.type &&
+  a.isVoid === b.isVoid &&
+  a.day === b.day &&
+  a.customerCode === b.customerCode &&
+  a.customerName === b.customerName &&
+  a.repCode === b.repCode &&
+  a.repName === b.repName &&
+  a.area === b.area;
 
 // Writes lines to the spool, as rows of the tables in models/import/staging.js.
 export function createStager(descriptors) {
   const mentions = spoolWriter(descriptors.mentions);
   const runs = spoolWriter(descriptors.runs);
   const lines = spoolWriter(descriptors.lines);
-  const refs = new Map();
+  const latestByCode = Object.fromEntries(
+    FILTER_DIMENSIONS.map(dimension => [dimension, new Map()]),
+  );
   const facts = {filledColumns: 0, hasBlankCost: false};
   let lastRef = 0;
   let run = null;
@@ -37,20 +40,22 @@ export function createStager(descriptors) {
     if (!code) {
       return 0;
     }
-    const wording = [dimension, code, name, brand, unit].join('\0');
-    let ref = refs.get(wording);
-    if (ref === undefined) {
-      const brandRef = mention('brand', brand);
-      if (refs.size >= MENTIONS_REMEMBERED) {
-        refs.clear();
-      }
-      ref = lastRef += 1;
-      refs.set(wording, ref);
-      const texts = [foldCode(code), code, name].map(escaped).join('\t');
-      mentions.add(
-        `${ref}\t${dimension}\t${texts}\t${brandRef}\t${escaped(unit)}\n`,
-      );
+    const latest = latestByCode[dimension];
+    const known = latest.get(code);
+    if (known?.name === name && known.brand === brand && known.unit === unit) {
+      return known.ref;
     }
+    const brandRef = mention('brand', brand);
+    if (latest.size >= CODES_REMEMBERED) {
+      latest.clear();
+    }
+    const ref = (lastRef += 1);
+    const kept = detached({code, name, brand, unit, ref});
+    latest.set(kept.code, kept);
+    const texts = [foldCode(code), code, name].map(escaped).join('\t');
+    mentions.add(
+      `${ref}\t${dimension}\t${texts}\t${brandRef}\t${escaped(unit)}\n`,
+    );
     return ref;
   }
 
@@ -76,7 +81,7 @@ export function createStager(descriptors) {
   }
 
   function add(line) {
-    if (!run || RUN_FIELDS.some(field => line[field] !== run.first[field])) {
+    if (!run || !haveSameHead(line, run.first)) {
       if (run) {
         endRun();
       }

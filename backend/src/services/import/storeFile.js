@@ -46,6 +46,7 @@ async function examine(tx, file) {
     invoices: await planChanges(tx, given),
     ...(await readFileTotals(tx)),
     skipped: file.skipped,
+    headers: file.headers,
     columns: file.columns,
     choices: {...file.formats, ...signs, yearlyNumbers},
     replacePeriod: given.replacePeriod,
@@ -55,11 +56,18 @@ async function examine(tx, file) {
 
 // The sign of credits is kept only when someone gave it: otherwise each file's
 // own credits decide.
-const choicesToRemember = ({given, remembered}, {choices}) => ({
-  ...choices,
-  credits: given.credits ?? remembered.credits,
-  map: {...remembered.map, ...given.map},
-});
+function choicesToRemember({given, remembered, map}, {choices}) {
+  const {negate, blankCost, yearlyNumbers} = choices;
+  return {
+    map,
+    dateOrder: choices.dateOrder ?? remembered.dateOrder,
+    decimal: choices.decimal ?? remembered.decimal,
+    credits: given.credits ?? remembered.credits,
+    negate,
+    blankCost,
+    yearlyNumbers,
+  };
+}
 
 // `file` is what readFile found, and `spool` holds its rows.
 export async function storeFile(
