@@ -33,8 +33,11 @@ const resolvedZone = timeZone =>
 export const variables = Joi.object({
   DATA_DIR: text.default('data'),
   DATABASE_URL: mustBe(
-    'an address such as postgres://user:password@host:5432/database',
-    urlWith('postgres(ql)?'),
+    'an address such as postgres://user:password@host:5432/database, with signs in the password percent-encoded',
+    // A login on a socket has no host, which the URL class would refuse.
+    urlWith('postgres(ql)?').custom(
+      value => new URL(value.replace('@/', '@socket/')) && value,
+    ),
   ),
   HOST: mustBe('a host name or an IP address', text.hostname()).default(
     '127.0.0.1',
@@ -55,7 +58,7 @@ export const variables = Joi.object({
   ),
   WEB_DIR: text,
   SMTP_URL: mustBe(
-    'an address such as smtps://user:password@mail.example.com',
+    'an address such as smtps://user:password@mail.example.com, with signs in the password percent-encoded',
     urlWith('smtps?').custom(value => new URL(value).href),
   ),
   MAIL_FROM: mustBe(

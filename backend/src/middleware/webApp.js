@@ -1,4 +1,5 @@
 import express from 'express';
+import {answerNotFound} from './errors.js';
 
 export function webApp({settings}) {
   const root = settings.webDir;
@@ -8,10 +9,10 @@ export function webApp({settings}) {
   router.use(
     '/app/assets',
     express.static(`${root}/assets`, {
-      fallthrough: false,
       setHeaders: res =>
         res.set('Cache-Control', 'public, max-age=31536000, immutable'),
     }),
+    answerNotFound,
   );
   router.use('/app', express.static(root));
   // Every screen's address loads the app, so that it survives a reload.

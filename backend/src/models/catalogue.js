@@ -68,7 +68,8 @@ export async function dropEverything(tx) {
        and type in ('table', 'view', 'sequence', 'function', 'procedure', 'type')
        and not exists (
          select from pg_depend
-         where (classid, objid, deptype) = (member.classid, member.objid, 'e'))`,
+         where (classid, objid, deptype) = (member.classid, member.objid, 'e'))
+     order by type <> 'table'`,
   );
   await runAll(
     tx,

@@ -1,6 +1,13 @@
 import {startServer} from '../server.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
+const PATIENCE_MS = 15000;
+
+// Both databases survive this, as they do a power cut.
+function giveUp() {
+  console.error('Stopped with work under way, which is rolled back.');
+  process.exit(1);
+}
 
 // `announce` gets the address once the server listens.
 export async function serveUntilStopped(context, announce) {
@@ -12,6 +19,8 @@ export async function serveUntilStopped(context, announce) {
     );
     await announce(server.url);
     await stopped;
+    console.log('Stopping…');
+    setTimeout(giveUp, PATIENCE_MS).unref();
   } finally {
     await server.stop();
   }

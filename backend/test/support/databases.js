@@ -9,7 +9,7 @@ export const serverUrl = process.env.TEST_DATABASE_URL;
 export const scratchFolder = () =>
   mkdtemp(path.join(process.env.TEST_SCRATCH, 'folder-'));
 
-async function onServer(sql) {
+export async function onServer(sql) {
   const client = new pg.Client(serverUrl);
   await client.connect();
   try {

@@ -9,7 +9,6 @@ import {answerTo, connectionOver, createCaller} from './calls.js';
 // While the server holds the embedded database, commands reach it through this
 // socket, one JSON message a line. Each socket connection is one turn.
 const SOCKET_NAME = 'database.sock';
-const GRACE_MS = 10000;
 
 // A socket's address has room for about 100 bytes, and DATA_DIR may be longer.
 function inFolder(folder, openSocket) {
@@ -57,21 +56,13 @@ function serveTurn(engine, socket) {
 export async function shareEngine(engine, dataDir) {
   const socketPath = path.join(dataDir, SOCKET_NAME);
   await rm(socketPath, {force: true});
-  const sockets = new Set();
-  const server = net.createServer(socket => {
-    sockets.add(socket.on('close', () => sockets.delete(socket)));
-    serveTurn(engine, socket);
-  });
+  const server = net.createServer(socket => serveTurn(engine, socket));
   inFolder(dataDir, () => server.listen({path: SOCKET_NAME, exclusive: true}));
   await once(server, 'listening');
   await chmod(socketPath, 0o600);
-  // A command that takes too long to end its transaction is rolled back.
   return async function stopSharing() {
-    const cutOff = () => sockets.forEach(socket => socket.destroy());
-    const deadline = setTimeout(cutOff, GRACE_MS);
     inFolder(dataDir, () => server.close());
     await once(server, 'close');
-    clearTimeout(deadline);
   };
 }
 
