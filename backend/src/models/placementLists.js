@@ -46,7 +46,7 @@ export const findPlacements = (
   {groupBy, groupIds, offset, limit},
 ) =>
   tx.rows(
-    `select page.day as "firstInvoiceDate", invoice_id as "invoiceId",
+    `select page.day as "firstInvoiceDate", invoice_id::text as "invoiceId",
        (select number from invoices where id = invoice_id) as "invoiceNumber",
        customers.code as "customerId",
        coalesce(customers.name, customers.code) as "customerName",

@@ -4,6 +4,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import {ENDPOINTS, api} from '../services/api';
+import {useOffline} from './useOffline';
 
 export const useTeam = quarter =>
   useQuery({
@@ -20,6 +21,7 @@ export const useRepQuarter = (repCode, quarter) =>
 // The rep's page brings the first page of the list as it stands by default.
 export function usePlacements(repQuery, listing) {
   const {repCode, quarter, placementsPage} = repQuery.data ?? {};
+  const {isOffline} = useOffline();
   const isDefault = listing.groupBy === 'customer' && listing.q === '';
   return useInfiniteQuery({
     queryKey: ['placements', quarter, repCode, listing],
@@ -28,7 +30,8 @@ export function usePlacements(repQuery, listing) {
     enabled: repCode !== undefined,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    placeholderData: keepPreviousData,
+    // Offline, the rows of an earlier search would stay and pass for this one's.
+    placeholderData: isOffline ? undefined : keepPreviousData,
     ...(placementsPage &&
       isDefault && {
         initialData: {pages: [placementsPage], pageParams: [null]},

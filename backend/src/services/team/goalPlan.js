@@ -40,10 +40,10 @@ export async function buildGoalPlan(tx, {quarter, basis, percent}) {
       goal: goals.get(key) ?? null,
       lastQuarter: {
         quarter: lastQuarter,
-        netSales: lastQuarterSales.of(key).current,
+        netSales: lastQuarterSales(key),
         goal: lastGoals.get(key) ?? null,
       },
-      lastYear: {quarter: lastYear, netSales: lastYearSales.of(key).current},
+      lastYear: {quarter: lastYear, netSales: lastYearSales(key)},
     };
     const suggestion = basis && SUGGESTIONS[basis](rep, percent);
     return {...rep, suggestion: suggestion?.netSalesTarget ? suggestion : null};

@@ -3,6 +3,7 @@ import {PLACEMENT_MONTHS} from '../../../../common/goals.js';
 import {PAGE_LINES} from '../../../../common/limits.js';
 import {quarterPeriod} from '../../../../common/quarters.js';
 import {compareLabels} from '../../../../common/sorting.js';
+import {findGoals} from '../../models/goals.js';
 import {
   findPlacementGroups,
   findPlacements,
@@ -75,6 +76,7 @@ export async function placementsPage(
 }
 
 export async function listPlacements(tx, query) {
-  const rep = await readRep(tx, query.repCode);
+  const goals = await findGoals(tx, {repCode: query.repCode});
+  const rep = await readRep(tx, query.repCode, goals);
   return placementsPage(tx, {rep, status: await readSalesStatus(tx)}, query);
 }
