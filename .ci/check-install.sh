@@ -11,7 +11,7 @@ trap 'echo "Failed: $BASH_COMMAND" >&2' ERR
 source=${1:-$outside/$(npm pack --silent --pack-destination "$outside")}
 cd "$outside"
 npm install --global --prefix "$outside/prefix" "$source"
-test -z "$(find prefix -type d \( -name 'react-native*' -o -name 'metro*' -o -name vite \))"
+test -z "$(find prefix -type d | grep -E 'node_modules/(@?react-native[^/]*|metro|vite)$')"
 
 export PATH=$outside/prefix/bin:$PATH DATA_DIR=$outside/data HOST=127.0.0.1 PORT=0
 unset DATABASE_URL TLS_CERT TLS_KEY WEB_DIR

@@ -8,6 +8,15 @@ const mustBe = (expectation, schema) =>
 
 const urlWith = scheme => text.pattern(new RegExp(`^${scheme}://`, 'i'));
 
+// Keeps a value as it was written, unless `parse` throws.
+const checkedBy = parse => value => {
+  parse(value);
+  return value;
+};
+
+// A login on a socket has no host, which the URL class would refuse.
+const parseDatabaseUrl = value => new URL(value.replace('@/', '@socket/'));
+
 const proxyAddresses = Joi.array().items(
   Joi.string().ip(),
   Joi.valid('loopback', 'linklocal', 'uniquelocal'),
@@ -34,10 +43,7 @@ export const variables = Joi.object({
   DATA_DIR: text.default('data'),
   DATABASE_URL: mustBe(
     'an address such as postgres://user:password@host:5432/database, with signs in the password percent-encoded',
-    // A login on a socket has no host, which the URL class would refuse.
-    urlWith('postgres(ql)?').custom(
-      value => new URL(value.replace('@/', '@socket/')) && value,
-    ),
+    urlWith('postgres(ql)?').custom(checkedBy(parseDatabaseUrl)),
   ),
   HOST: mustBe('a host name or an IP address', text.hostname()).default(
     '127.0.0.1',
@@ -59,7 +65,7 @@ export const variables = Joi.object({
   WEB_DIR: text,
   SMTP_URL: mustBe(
     'an address such as smtps://user:password@mail.example.com, with signs in the password percent-encoded',
-    urlWith('smtps?').custom(value => new URL(value).href),
+    urlWith('smtps?').custom(checkedBy(value => new URL(value))),
   ),
   MAIL_FROM: mustBe(
     'a sender such as reports@example.com or Sales <reports@example.com>',
@@ -72,7 +78,7 @@ export const variables = Joi.object({
   ).default('USD'),
   COMPANY_TIME_ZONE: mustBe(
     'a time zone such as America/Chicago or Europe/Berlin',
-    text.custom(value => resolvedZone(value) && value),
+    text.custom(checkedBy(resolvedZone)),
   ).default(() => resolvedZone()),
 })
   .with('TLS_CERT', 'TLS_KEY')
