@@ -29,6 +29,9 @@ export const IMPORT_FIELDS = {
 // Stands for a header, where a field's values are in the heading rows.
 export const HEADINGS_COLUMN = '(headings)';
 
+export const unusedHeaders = ({headers, columns}) =>
+  headers.filter(header => !Object.values(columns).includes(header));
+
 // What a file may leave unclear: each choice, and its answers with their flags.
 export const IMPORT_CHOICES = {
   dateOrder: {

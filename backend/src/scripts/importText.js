@@ -2,6 +2,7 @@ import {
   IMPORT_CHOICES,
   problemText,
   skippedText,
+  unusedHeaders,
 } from '../../../common/importFields.js';
 import {CELL_TYPES} from '../services/exports/files/cellTypes.js';
 import {printable} from './reportText.js';
@@ -34,9 +35,7 @@ function columnsText({columns, headers}) {
   const renamed = Object.entries(columns).map(([field, header]) =>
     field === header ? field : `${field}=${header}`,
   );
-  const unused = headers.filter(
-    header => !Object.values(columns).includes(header),
-  );
+  const unused = unusedHeaders({headers, columns});
   return (
     renamed.join(', ') +
     (unused.length > 0 ? `; not used: ${unused.join(', ')}` : '')

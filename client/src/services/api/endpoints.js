@@ -30,6 +30,7 @@ export const ENDPOINTS = {
   unlockUser: id => `${under('/admin/users')(id)}/unlock`,
   inviteUser: id => `${under('/admin/users')(id)}/invite`,
   audit: '/admin/audit',
+  imports: '/admin/imports',
   exports: '/exports',
   exportJob: under('/exports'),
   exportFile: id => `${under('/exports')(id)}/file`,

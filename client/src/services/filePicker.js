@@ -1,0 +1,2 @@
+// Accounting exports are on office computers, so only the browser picks files.
+export const pickFile = null;
