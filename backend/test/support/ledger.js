@@ -2,98 +2,108 @@ import {foldCode} from '../../../common/codes.js';
 
 const cents = amount => Math.round(amount * 100);
 
-const isBlank = value => value === undefined || value === null || value === '';
+const CODE_COLUMNS = ['customer_id', 'rep_code', 'area_code', 'sku', 'brand'];
+
+const identityOf = row => `${row.invoice_number} ${row.invoice_type}`;
+
+const turnOf = row => row.invoice_date + identityOf(row);
+
+const lineOf = row => ({
+  sku: row.sku,
+  description: (!row.sku && row.description) || undefined,
+  qty: row.qty ?? null,
+  netAmount: cents(row.net_amount),
+  cost: (row.cost ?? null) === null ? null : cents(row.cost),
+  promoAmount: cents(row.promo_amount ?? 0),
+  isReturn: row.is_return ?? false,
+});
+
+function invoicesOf(rows) {
+  const invoices = new Map();
+  for (const row of rows) {
+    if (!invoices.has(identityOf(row))) {
+      invoices.set(identityOf(row), {
+        id: invoices.size + 1,
+        number: row.invoice_number,
+        type: row.invoice_type,
+        date: row.invoice_date,
+        customerId: row.customer_id,
+        repCode: row.rep_code,
+        areaCode: row.area_code,
+        lines: [],
+      });
+    }
+    invoices.get(identityOf(row)).lines.push(lineOf(row));
+  }
+  return [...invoices.values()];
+}
 
 // What the stand-in should hold after some imports, worked out by the import's
-// rules. It takes the rows of importLines, with every sign already right.
+// rules. It takes the rows of importLines, numbered and with every sign right.
 export function createLedger() {
-  const invoices = new Map();
-  const codes = {customer: [], item: [], brand: [], rep: [], area: []};
+  let stored = [];
+  const spellings = Object.fromEntries(
+    CODE_COLUMNS.map(column => [column, new Map()]),
+  );
 
-  // A code keeps its first spelling.
-  function entryOf(kind, text) {
-    const code = (text ?? '').trim();
-    let entry = codes[kind].find(
-      each => foldCode(each.code) === foldCode(code),
-    );
-    if (!entry) {
-      entry = {code, dates: {}};
-      codes[kind].push(entry);
-    }
-    return entry;
-  }
-
-  // The newest invoice names a code, and a blank never overwrites a name.
-  function codeOf(kind, text, date, names = {}) {
-    const entry = entryOf(kind, text);
-    for (const [field, name] of Object.entries(names)) {
-      if (entry.code && !isBlank(name) && date >= (entry.dates[field] ?? '')) {
-        entry[field] = name;
-        entry.dates[field] = date;
+  function withFirstSpellings(row) {
+    const spelled = {invoice_type: 'sale', ...row};
+    for (const column of CODE_COLUMNS) {
+      const code = (row[column] ?? '').trim();
+      if (!spellings[column].has(foldCode(code))) {
+        spellings[column].set(foldCode(code), code);
       }
+      spelled[column] = spellings[column].get(foldCode(code));
     }
-    return entry.code;
+    return spelled;
   }
 
-  const headerOf = ({invoice_date: date, ...row}) => ({
-    number: row.invoice_number,
-    type: row.invoice_type ?? 'sale',
-    date,
-    customerId: codeOf('customer', row.customer_id, date, {
-      name: row.customer_name,
-    }),
-    repCode: codeOf('rep', row.rep_code, date, {name: row.rep_name}),
-    areaCode: codeOf('area', row.area_code),
-  });
-
-  const lineOf = row => ({
-    sku: codeOf('item', row.sku, row.invoice_date, {
-      description: row.description,
-      brand: codeOf('brand', row.brand),
-      unit: row.unit,
-    }),
-    qty: row.qty ?? null,
-    netAmount: cents(row.net_amount),
-    cost: isBlank(row.cost) ? null : cents(row.cost),
-    promoAmount: cents(row.promo_amount ?? 0),
-    isReturn: row.is_return ?? false,
-  });
-
-  const known = kind => codes[kind].filter(({code}) => code !== '');
+  // The newest invoice that fills a column gives it.
+  function described(column, describe) {
+    const newestFirst = [...stored].sort((a, b) =>
+      turnOf(a) < turnOf(b) ? 1 : -1,
+    );
+    return [...spellings[column].values()]
+      .filter(Boolean)
+      .map(code =>
+        describe(
+          code,
+          field =>
+            newestFirst.find(row => row[column] === code && row[field])?.[
+              field
+            ],
+        ),
+      );
+  }
 
   return {
-    add(rows) {
-      const added = new Map();
-      for (const row of rows) {
-        const header = headerOf(row);
-        const identity = `${header.type} ${header.number}`;
-        if (!added.has(identity)) {
-          added.set(identity, {...header, lines: []});
-          invoices.set(identity, added.get(identity));
-        }
-        added.get(identity).lines.push(lineOf(row));
-      }
-    },
-    removePeriod({from, to}) {
-      for (const [identity, {date}] of invoices) {
-        if (from <= date && date <= to) {
-          invoices.delete(identity);
-        }
-      }
+    add(given, {replacePeriod: period} = {}) {
+      const rows = given.map(withFirstSpellings);
+      const incoming = new Set(rows.map(identityOf));
+      const goes = ({invoice_date: date, ...row}) =>
+        incoming.has(identityOf(row)) ||
+        (period && period.from <= date && date <= period.to);
+      stored = [
+        ...stored.filter(row => !goes(row)),
+        ...rows.filter(row => row.status !== 'void'),
+      ];
     },
     // For createStandIn() and placementsOf(). Invoice ids are the ledger's own.
     data: () => ({
-      invoices: [...invoices.values()].map((invoice, index) => ({
-        id: index + 1,
-        ...invoice,
+      invoices: invoicesOf(stored),
+      reps: described('rep_code', (code, newest) => ({
+        code,
+        name: newest('rep_name'),
       })),
-      reps: known('rep').map(({code, name}) => ({code, name})),
-      customers: known('customer').map(({code, name}) => ({id: code, name})),
-      items: known('item').map(({code, description, brand, unit}) => ({
-        sku: code,
-        description,
-        brand,
-        unit,
+      customers: described('customer_id', (id, newest) => ({
+        id,
+        name: newest('customer_name'),
+      })),
+      items: described('sku', (sku, newest) => ({
+        sku,
+        description: newest('description'),
+        brand: newest('brand'),
+        unit: newest('unit'),
       })),
     }),
   };
