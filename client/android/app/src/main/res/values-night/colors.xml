@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#10131B</color>
+</resources>
