@@ -18,6 +18,12 @@ const digits = count => ({
 const orUnknown = format => value =>
   value === null || value === undefined ? STRINGS.unknown : format(value);
 
+// Percentages and points show one decimal.
+export const roundsToZero = value => Math.abs(value) < 0.05;
+
+const withoutMinusZero = format =>
+  orUnknown(value => format(roundsToZero(value) ? 0 : value));
+
 export function numberFormats(currency, locale) {
   const formatter = options => {
     const numberFormat = new Intl.NumberFormat(locale, options);
@@ -45,9 +51,10 @@ export function numberFormats(currency, locale) {
 
   const inCurrency = {style: 'currency', currency};
   const money = inCents({...inCurrency, ...digits(2)});
-  const percent = inCents({style: 'percent', ...digits(1)});
+  const share = formatter({style: 'percent', ...digits(1)});
+  const percent = withoutMinusZero(value => share(value / 100));
   const oneDecimal = formatter(digits(1));
-  const points = orUnknown(value => STRINGS.points(oneDecimal(value)));
+  const points = withoutMinusZero(value => STRINGS.points(oneDecimal(value)));
   const moneyStyles = {
     money,
     amount: inCents(digits(2)),

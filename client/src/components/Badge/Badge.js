@@ -1,13 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {SPACE, TONES} from '../../constants/theme';
-import {useColors} from '../../hooks/useTheme';
+import {themedStyles} from '../../hooks/useTheme';
 import {Icon} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 
 export function Badge({title, tone = 'neutral', icon}) {
-  const {text, ground} = TONES[tone];
+  const styles = useStyles();
+  const {text} = TONES[tone];
   return (
-    <View style={[styles.badge, {backgroundColor: useColors()[ground]}]}>
+    <View style={[styles.badge, styles[tone]]}>
       {icon && <Icon name={icon} size={12} color={text} />}
       <Text variant="label" color={text} digits>
         {title}
@@ -16,7 +17,13 @@ export function Badge({title, tone = 'neutral', icon}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
+  ...Object.fromEntries(
+    Object.entries(TONES).map(([tone, {ground}]) => [
+      tone,
+      {backgroundColor: colors[ground]},
+    ]),
+  ),
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -25,4 +32,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs - 1,
     borderRadius: 6,
   },
-});
+}));

@@ -12,7 +12,9 @@ export function PageHeader({title, action, onBack, style}) {
   return (
     <View style={[styles.header, style, isWide ? styles.wide : styles.narrow]}>
       <View
-        style={!isWide && [styles.side, styles.yielding, {width: actionWidth}]}>
+        style={
+          !isWide && [styles.side, styles.balance, {maxWidth: actionWidth}]
+        }>
         {onBack && (
           <IconButton
             icon="chevron-left"
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  yielding: {flexShrink: 1000},
+  balance: {flexGrow: 1000},
   title: {flexGrow: 1, flexShrink: 1},
   wideBack: {marginLeft: -SPACE.md},
 });

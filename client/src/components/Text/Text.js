@@ -4,6 +4,8 @@ import {themedStyles} from '../../hooks/useTheme';
 
 const styles = StyleSheet.create({
   ...TYPE,
+  // A browser would otherwise let one long word push its neighbours out.
+  words: {minWidth: 0},
   digits: {fontVariant: ['tabular-nums']},
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},
@@ -35,7 +37,7 @@ export function Text({
         styles[variant],
         inks[color],
         styles[align],
-        digits && styles.digits,
+        digits ? styles.digits : styles.words,
         style,
       ]}
       {...props}

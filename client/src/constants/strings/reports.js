@@ -10,14 +10,13 @@ export const LINE_NOUN = {label: 'Invoice line', plural: 'Invoice lines'};
 export const ROW_NOUN = {label: 'Row', plural: 'Rows'};
 export const DAY_NOUN = {label: 'Day', plural: 'Days'};
 
-export const groupedBy = groupings =>
+const groupedBy = groupings =>
   groupings.map(name => lower(GROUPINGS[name].label)).join(' and ');
 
 export const REPORTS = {
   tab: 'Reports',
   newReport: 'New report',
-  title: (metric, groupings) =>
-    [METRICS[metric].label, groupedBy(groupings)].filter(Boolean).join(' by '),
+
   by: groupings =>
     groupings.length > 0 ? `By ${groupedBy(groupings)}` : 'Total only',
   metric: 'Metric',

@@ -1,6 +1,7 @@
 import {Badge, Text} from '../../components';
 import {LINES} from '../../constants/strings/reports';
 import {useFormat} from '../../hooks/useFormat';
+import {unbroken} from '../../utils/textWidth';
 
 export function LineFlags({line}) {
   return (
@@ -24,7 +25,7 @@ export function LineFacts({line, fields}) {
   ];
   return (
     <Text variant="caption" color="muted">
-      {facts.map(fact => fact.replace(/ /g, '\u00a0')).join(' · ')}
+      {facts.map(unbroken).join(' · ')}
     </Text>
   );
 }

@@ -12,8 +12,8 @@ import {trendOf} from '../../utils/trend';
 // A ratio's change is told in points, and any other in per cent.
 export function changeSentence(format, metric, figures) {
   const {change, changePct} = figures;
-  if (!change) {
-    return change === 0 ? REPORTS.sameAsLastYear : undefined;
+  if (!trendOf(change, metric).icon) {
+    return change === null ? undefined : REPORTS.sameAsLastYear;
   }
   if (METRICS[metric].unit === 'percent') {
     return REPORTS.onLastYear(
@@ -39,7 +39,7 @@ export function ReportFigures({report, answer, drill, children}) {
         caption={format.period(report)}
         value={format.figure(metric, total.current)}
         pill={changeSentence(format, metric, total)}
-        pillIcon={trendOf(total.change).icon}
+        pillIcon={trendOf(total.change, metric).icon}
         onPress={() => drill.open('current')}
       />
       <Tile

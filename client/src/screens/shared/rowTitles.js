@@ -4,4 +4,4 @@ export const rowTitles = (format, groupBy, {keys, labels}) =>
     groupBy[level] === 'month' ? format.month(keys[level]) : label,
   );
 
-export const rowKey = row => JSON.stringify(row.keys ?? row.key);
+export const rowKey = row => JSON.stringify(row.keys);

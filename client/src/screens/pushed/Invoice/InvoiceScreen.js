@@ -143,7 +143,7 @@ export function InvoiceScreen({route: {params}}) {
     <TablePage
       title={INVOICE.types[invoice?.type ?? 'sale']}
       rows={lines}
-      keyOf={line => String(line.lineNo)}
+
       renderRow={line => (
         <InvoiceLine
           line={line}

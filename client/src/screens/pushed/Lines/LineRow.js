@@ -4,6 +4,7 @@ import {Icon, Row, Stack, Text, Touchable} from '../../../components';
 import {LINES} from '../../../constants/strings/reports';
 import {SIZE, SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
+import {unbroken} from '../../../utils/textWidth';
 import {LineFacts, LineFlags} from '../../shared/LineParts';
 
 // The last of a metric's fields is the one that its figure sums.
@@ -13,12 +14,12 @@ function LineCard({line, fields}) {
   const format = useFormat();
   return (
     <Stack gap="xs" grow>
-      <Row spread wrap>
-        <Text variant="strong" style={styles.shrink}>
+      <Row>
+        <Text variant="strong" style={styles.words}>
           {line.invoiceNumber}
           <Text
             variant="caption"
-            color="muted">{`  ${format.day(line.date)}`}</Text>
+            color="muted">{`  ${unbroken(format.day(line.date))}`}</Text>
         </Text>
         <Text variant="strong" color="link" digits>
           {format.money(line[fields[fields.length - 1]])}

@@ -32,8 +32,6 @@ import {NextSteps} from './NextSteps';
 const ROOM_BEFORE_AMOUNTS = 620;
 const ROOM_PER_AMOUNT = 130;
 
-const lineKey = line => `${line.invoiceId} ${line.lineNo}`;
-
 // A figure comes as one of a pair, and a change is proven only by both.
 function SideSwitcher({params, onChange}) {
   const labels = LINES.sides[params.pair];
@@ -121,7 +119,7 @@ function Lines({params, navigation}) {
       action={hasLines && <ReportActions spec={{kind: 'lines', ...figure}} />}
       header={hasLines && asColumns && <LineHeadings fields={fields} />}
       rows={lines}
-      keyOf={lineKey}
+
       renderRow={renderRow}
       onEndReached={() =>
         query.hasNextPage &&

@@ -1,9 +1,10 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {REPORT_COLUMNS} from '../../../../../common/figures.js';
 import {GROUPINGS} from '../../../../../common/groupings.js';
 import {CHART_ROWS} from '../../../../../common/limits.js';
 import {METRICS} from '../../../../../common/metrics.js';
 import {resolvePeriod} from '../../../../../common/periods.js';
+import {reportTitle} from '../../../../../common/reportTitle.js';
 import {
   Banner,
   QueryState,
@@ -65,7 +66,9 @@ function Report({params: {sort, title, ...choices}, navigation}) {
     filters,
   });
 
-  const {query, answer, rows, resort} = useSortedReport(report, sort);
+  // The header shows a new sort at once; the rows follow without blocking input.
+  const order = useDeferredValue(sort);
+  const {query, answer, rows, resort} = useSortedReport(report, order);
   const {found, noMatch, ...searching} = useRowSearch(rows);
   const drill = useReportDrill(report, periodSpec);
   const {explore, sheet} = useExplore(drill);
@@ -97,7 +100,7 @@ function Report({params: {sort, title, ...choices}, navigation}) {
 
   return (
     <TablePage
-      title={title ?? REPORTS.title(metric, groupings)}
+      title={title ?? reportTitle(metric, groupings)}
       action={
         answer && (
           <ReportActions spec={{kind: 'report', ...report, sort}} view={view} />
@@ -105,7 +108,7 @@ function Report({params: {sort, title, ...choices}, navigation}) {
       }
       {...table}
       rows={answer && hasLines(answer) && showsTable ? table.rows : []}
-      order={sort}
+      order={order}
       footer={showsTable && (resort ? <QueryState query={resort} /> : noMatch)}>
       <Builder view={view} onChange={changeView} />
       <ReportBody query={query} report={report} navigation={navigation}>

@@ -1,17 +1,19 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {CardSlice, ListPage, Stack} from '../../../components';
-import {rowKey} from '../rowTitles';
 
 const HEADER = {};
 // The list's own header, which holds the page's other content, is its item 0.
 const STICKY = [1];
+
+// Rows are keyed by place, so that sorting refills them instead of rebuilding them.
+const placeOf = (row, index) => String(index);
 
 // A page that ends in a long table, whose `header` stays in view. A new `order`
 // brings the first rows back into view.
 export function TablePage({
   header,
   rows,
-  keyOf = rowKey,
+
   renderRow,
   order,
   onEndReached,
@@ -46,11 +48,11 @@ export function TablePage({
         ref: list,
         data,
         renderItem,
-        keyExtractor: row => (row === HEADER ? 'header' : keyOf(row)),
+        keyExtractor: placeOf,
         stickyHeaderIndices: hasHeader ? STICKY : undefined,
         initialNumToRender: 10,
-        maxToRenderPerBatch: 6,
-        windowSize: 5,
+        maxToRenderPerBatch: 4,
+        windowSize: 3,
         onEndReached,
         onScroll: ({nativeEvent}) => {
           place.scrolled = nativeEvent.contentOffset.y;

@@ -42,7 +42,7 @@ export function TableRow({
             {titles[0]}
           </Text>
           {titles[1] ? (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" numberOfLines={2}>
               {titles[1]}
             </Text>
           ) : null}

@@ -53,7 +53,7 @@ function Step({step, span, isLast}) {
           </Label>
         </View>
       </View>
-      <Label color="ink">{step.title}</Label>
+      <Label color="ink">{step.shortTitle ?? step.title}</Label>
       <Label>{step.detail}</Label>
     </Touchable>
   );
@@ -72,6 +72,7 @@ export function Bridge({answer, noun, drill, onSection}) {
     bar,
     color: 'ink',
     title: LINES.sides.periods[side],
+    shortTitle: isWide ? undefined : side.toUpperCase(),
     text: format[moneyStyle](total),
     exact: format.money(total),
     onPress: () => drill.open(side),

@@ -10,14 +10,14 @@ import {
 import {SIZE, SPACE, cardSurface} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {themedStyles} from '../../../hooks/useTheme';
+import {unbroken} from '../../../utils/textWidth';
 import {PeriodSheet} from '../../shared/periods/PeriodSheet';
 import {presetLabel} from '../../shared/periods/presets';
 
 const SIDES = LINES.sides.periods;
 
 // A period that needs two lines then breaks between its dates.
-const wholeDates = period =>
-  period.replace(/ /g, '\u00a0').replace('–\u00a0', '– ');
+const wholeDates = period => period.split(' – ').map(unbroken).join(' – ');
 
 // `specs` are the two periods as chosen, and `periods` their dates.
 export function PeriodPair({specs, periods, onChange}) {

@@ -18,7 +18,8 @@ export function useSubjectShape(answer, share) {
     const rows = Object.keys(GAIN_LOSS_CLASSES).flatMap(
       name => answer?.[name].rows ?? [],
     );
-    return `+${longestAmountOf(format, rows, Object.keys(COLUMNS))}`;
+    const amount = longestAmountOf(format, rows, Object.keys(COLUMNS));
+    return amount.replace(/^\D?/, '+');
   }, [format, answer]);
   return useTableShape(longest, share);
 }
