@@ -27,20 +27,26 @@ const spec = Joi.alternatives().conditional('.kind', {
   otherwise: Joi.object({kind}).unknown(),
 });
 
-function withoutRepeats(addresses, helpers) {
-  const distinct = [...new Set(addresses)];
-  return distinct.length > MAX_RECIPIENTS
-    ? helpers.message(`An e-mail can have up to ${MAX_RECIPIENTS} recipients.`)
-    : distinct;
+// Checked as a whole, so that a form shows any error beside its one field.
+function distinctAddresses(given, helpers) {
+  const distinct = new Set();
+  for (const address of given) {
+    const {value, error} = email.validate(address);
+    if (error) {
+      return helpers.message('{{#address}} is not a valid e-mail address.', {
+        address,
+      });
+    }
+    if (distinct.add(value).size > MAX_RECIPIENTS) {
+      return helpers.message(
+        `An e-mail can have up to ${MAX_RECIPIENTS} recipients.`,
+      );
+    }
+  }
+  return [...distinct];
 }
 
-const recipients = Joi.array()
-  .items(
-    email.messages({
-      'string.email': '{{#value}} is not a valid e-mail address.',
-    }),
-  )
-  .custom(withoutRepeats);
+const recipients = Joi.array().items(Joi.string()).custom(distinctAddresses);
 
 const note = text
   .allow('')

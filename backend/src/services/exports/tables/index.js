@@ -53,7 +53,7 @@ export async function readExportTable({db, settings, today}, user, spec) {
   return {
     ...nameExport(spec, day),
     ...table,
-    origin: `${company.name}. Amounts in ${company.currency}. Exported by ${user.name} on ${day}`,
+    origin: `${company.name} · Amounts in ${company.currency} · Exported by ${user.name} on ${day}`,
     notes: table.notes.filter(Boolean),
   };
 }
