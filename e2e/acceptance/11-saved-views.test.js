@@ -15,12 +15,12 @@ test('Saved views', async () => {
     {role: 'analyst'},
     {viewport: DESKTOP},
   );
-  const report = page.url();
   const row = name => page.getByRole('button', {name: new RegExp(`^${name}`)});
   await openTab(page, 'Saved');
   await seen(page, EMPTY);
 
-  await page.goto(report);
+  await press(page, 'Go to Reports');
+  await row('Gross profit Net sales less cost').click();
   await press(page, 'Save view');
   await field(page, 'Name').fill('March');
   await press(page, 'Save');

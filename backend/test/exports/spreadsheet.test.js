@@ -21,7 +21,7 @@ beforeAll(async () => {
     {
       ...inMay,
       sku: 'constructor',
-      description: '<b>&',
+      description: '<b>& _x000D_ \uffff',
       net_amount: -12.5,
       cost: 0,
     },
@@ -92,7 +92,7 @@ test('rows of 50 and -12.50 sum to 37.50, and names stay text', async () => {
   });
   expect(rows.map(row => row.slice(0, 3))).toEqual([
     ['=1+1', 'F', 50],
-    ['<b>&', 'constructor', -12.5],
+    ['<b>& _x000D_ \uffff', 'constructor', -12.5],
   ]);
   expect(footer[0][2]).toBe(37.5);
   expect(cellAt(0, 0)).toMatchObject({type: 'string', style: {numFmt: '@'}});

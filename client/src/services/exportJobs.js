@@ -31,15 +31,18 @@ export function createExportMailer() {
   let last = null;
   return async request => {
     const text = JSON.stringify(request);
+    const copyFor = address => `${request.format} ${address}`;
     if (last?.text !== text) {
-      const recipients = request.recipients.filter(to => !delivered.has(to));
+      const recipients = request.recipients.filter(
+        to => !delivered.has(copyFor(to)),
+      );
       const key = `${Date.now()}-${Math.random()}`;
       last = {text, key, request: {...request, recipients}};
     }
     try {
       await runExport(last.request, last.key);
     } catch (error) {
-      error.job?.delivered?.forEach(to => delivered.add(to));
+      error.job?.delivered?.forEach(to => delivered.add(copyFor(to)));
       throw error;
     }
   };

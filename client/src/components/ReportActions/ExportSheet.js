@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {EXPORT_FORMATS} from '../../../../common/exportFormats.js';
 import {EXPORT_STRINGS} from '../../constants/strings/exports';
 import {STRINGS} from '../../constants/strings/shared';
+import {useOffline} from '../../hooks/useOffline';
 import {Banner} from '../Banner/Banner';
 import {Button} from '../Button/Button';
 import {Segmented} from '../Segmented/Segmented';
 import {Sheet} from '../Sheet/Sheet';
 import {FileActions} from './FileActions';
-import {MailActions, MailFields} from './MailParts';
+import {MailFields} from './MailFields';
 import {useMailForm} from './useMailForm';
 
 const FORMATS = Object.entries(EXPORT_FORMATS).map(([value, {label}]) => ({
@@ -16,6 +17,7 @@ const FORMATS = Object.entries(EXPORT_FORMATS).map(([value, {label}]) => ({
 }));
 
 export function ExportSheet({spec, onClose}) {
+  const {isOffline} = useOffline();
   const [format, setFormat] = useState('xlsx');
   const [isMailing, setMailing] = useState(false);
   const mail = useMailForm(spec, format);
@@ -38,7 +40,17 @@ export function ExportSheet({spec, onClose}) {
     <Sheet
       title={title}
       dirty={mail.hasUnsentText}
-      footer={isMailing && <MailActions {...mail} />}
+      footer={
+        isMailing && (
+          <Button
+            title={EXPORT_STRINGS.send}
+            icon="send"
+            loading={mail.mailing.isPending}
+            disabled={isOffline}
+            onPress={mail.send}
+          />
+        )
+      }
       onClose={onClose}>
       <Segmented
         label={EXPORT_STRINGS.format}
@@ -47,7 +59,7 @@ export function ExportSheet({spec, onClose}) {
         onChange={setFormat}
       />
       {isMailing ? (
-        <MailFields control={mail.control} />
+        <MailFields {...mail} />
       ) : (
         <FileActions
           spec={spec}

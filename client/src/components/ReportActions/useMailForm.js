@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {joiResolver} from '@hookform/resolvers/joi';
 import {useForm} from 'react-hook-form';
 import {mailForm} from '../../../../common/schemas/exports.js';
@@ -14,6 +15,9 @@ export function useMailForm(spec, format) {
     mailing,
     control,
     hasUnsentText: formState.isDirty && (mailing.isIdle || mailing.isError),
-    send: handleSubmit(form => mailing.mutate({format, spec, ...form})),
+    send: handleSubmit(form => {
+      Keyboard.dismiss();
+      mailing.mutate({format, spec, ...form});
+    }),
   };
 }

@@ -1,3 +1,4 @@
+import {reportTitle} from '../../../../common/reportTitle.js';
 import {viewName} from '../../../../common/schemas/savedViews.js';
 import {SAVED_STRINGS} from '../../constants/strings/exports';
 import {useStoreView} from '../../hooks/useSavedViews';
@@ -13,7 +14,9 @@ export function ViewNameSheet({view, onClose}) {
   const storing = useStoreView();
   const {control, formState, isSubmitting, problem, submit} = useServerForm({
     schema: viewName,
-    defaultValues: {name: view.name ?? ''},
+    defaultValues: {
+      name: view.name ?? reportTitle(view.metric, view.groupings),
+    },
     async send({name}) {
       await storing.mutateAsync({...view, name});
       onClose();

@@ -6,44 +6,48 @@ const FOLDER = new URL(
   import.meta.url,
 );
 
+const PDF_UNITS_PER_EM = 1000;
+
 // Shaping whole words would take most of a long export's time. Inter's scripts
 // read well letter by letter, so each letter is shaped once.
 export function openTypeface(weight) {
   const font = openSync(fileURLToPath(new URL(`Inter-${weight}.ttf`, FOLDER)));
+  const {unitsPerEm} = font;
   const glyphOfLetter = new Map();
 
-  function glyphOf(letter) {
-    if (!glyphOfLetter.has(letter)) {
-      const tabular = /\d/.test(letter) && font.layout(letter, ['tnum']);
-      glyphOfLetter.set(
-        letter,
-        tabular?.glyphs?.[0] ?? font.glyphForCodePoint(letter.codePointAt(0)),
-      );
-    }
-    return glyphOfLetter.get(letter);
+  // A plain copy, since fontkit works these out at each reading.
+  function shape(letter) {
+    const {id, codePoints, advanceWidth} = /\d/.test(letter)
+      ? font.layout(letter, ['tnum']).glyphs[0]
+      : font.glyphForCodePoint(letter.codePointAt(0));
+    const glyph = {id, codePoints, advanceWidth};
+    glyphOfLetter.set(letter, glyph);
+    return glyph;
   }
 
-  function unitsOf(text) {
+  const glyphOf = letter => glyphOfLetter.get(letter) ?? shape(letter);
+
+  function widthOf(text, size) {
     let units = 0;
     for (const letter of text) {
       units += glyphOf(letter).advanceWidth;
     }
-    return units;
+    return (units * size) / unitsPerEm;
   }
 
   function layout(text) {
-    const glyphs = Array.from(text, glyphOf);
+    const glyphs = [...text].map(glyphOf);
     return {
       glyphs,
       positions: glyphs.map(glyph => ({xAdvance: glyph.advanceWidth})),
-      advanceWidth: (unitsOf(text) * 1000) / font.unitsPerEm,
+      advanceWidth: widthOf(text, PDF_UNITS_PER_EM),
     };
   }
 
   return {
     // What PDFKit takes as a font.
     source: Object.create(font, {layout: {value: layout}}),
-    widthOf: (text, size) => (unitsOf(text) * size) / font.unitsPerEm,
+    widthOf,
     has: letter => glyphOf(letter).id !== 0,
   };
 }

@@ -7,11 +7,21 @@ const MIN_WIDTH = 10;
 const MAX_WIDTH = 50;
 const MARGIN = 3;
 
-const BOLD = {font: {bold: true}};
+const BOLD = {font: {name: 'Calibri', size: 11, bold: true}};
 const HEADER = {
   ...BOLD,
   fill: {type: 'pattern', pattern: 'solid', fgColor: {rgb: 'E5F2FF'}},
 };
+
+// The writer leaves two things unescaped: text that reads as one of the
+// format's own escapes, and the two characters that XML forbids outright.
+const escaped = cell =>
+  typeof cell === 'string'
+    ? cell.replace(
+        /_(?=x[\da-f]{4}_)|[\ufffe\uffff]/gi,
+        letter => `_x${letter.charCodeAt(0).toString(16).padStart(4, '0')}_`,
+      )
+    : cell;
 
 function widthOf(column, index, rows) {
   const longest = rows.reduce(
@@ -47,7 +57,7 @@ export function writeXlsx({
       sheetColumns[index].style = styleOf(column);
     });
     for (const row of sectionRows) {
-      yield row.map((cell, index) => toCell(cell, columns[index]));
+      yield row.map((cell, index) => escaped(toCell(cell, columns[index])));
     }
   }
   const lines = (texts, style) =>

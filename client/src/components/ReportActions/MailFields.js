@@ -1,11 +1,14 @@
 import {EXPORT_STRINGS} from '../../constants/strings/exports';
-import {useOffline} from '../../hooks/useOffline';
-import {Button} from '../Button/Button';
 import {FormField} from '../Field/FormField';
 import {ExportStatus} from './ExportStatus';
 
-export const MailFields = ({control}) => (
+export const MailFields = ({mailing, control, send}) => (
   <>
+    <ExportStatus
+      mutation={mailing}
+      pendingMessage={EXPORT_STRINGS.sending}
+      onRetry={send}
+    />
     <FormField
       control={control}
       name="recipients"
@@ -22,23 +25,6 @@ export const MailFields = ({control}) => (
       name="note"
       label={EXPORT_STRINGS.note}
       multiline
-    />
-  </>
-);
-
-export const MailActions = ({mailing, send}) => (
-  <>
-    <ExportStatus
-      mutation={mailing}
-      pendingMessage={EXPORT_STRINGS.sending}
-      onRetry={send}
-    />
-    <Button
-      title={EXPORT_STRINGS.send}
-      icon="send"
-      loading={mailing.isPending}
-      disabled={useOffline().isOffline}
-      onPress={send}
     />
   </>
 );
