@@ -42,6 +42,8 @@ function labelComparer(groupBy) {
     (groupBy[level] === 'month' ? row.keys : row.labels)[level] ?? '';
   return (a, b) =>
     compareLabels(text(a, 0), text(b, 0)) ||
+    // Two customers may share a name, and each one's rows stay together.
+    compareLabels(a.keys[0], b.keys[0]) ||
     compareLabels(text(a, 1), text(b, 1));
 }
 

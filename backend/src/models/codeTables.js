@@ -4,5 +4,5 @@ const EXTRA_COLUMNS = {items: ', brand_id as "brand", unit'};
 export const readCodes = (tx, table) =>
   tx.rows(
     `select id, key, code, name ${EXTRA_COLUMNS[table] ?? ''}
-     from ${table} order by key`,
+     from ${table}`,
   );

@@ -1,11 +1,5 @@
 import {monthNumber} from '../../../common/days.js';
-import {
-  COST_SQL,
-  RECORD_ORDER_SQL,
-  recordSql,
-  unpackCosts,
-  unpackRecords,
-} from './blockFormat.js';
+import {GRAINS, packingSql, unpackCosts, unpackRecords} from './blockFormat.js';
 
 // Which lines each of the metrics' line sets holds, and what it sums.
 const LINE_SETS = {
@@ -14,20 +8,15 @@ const LINE_SETS = {
   promotions: {where: 'promo_amount <> 0', amount: 'promo_amount'},
 };
 
-const eachSet = toSql =>
-  Object.entries(LINE_SETS)
-    .map(([name, set]) => toSql(name, set))
-    .join(', ');
-
-const PACKED_SETS_SQL = eachSet(
-  (name, {where, amount}) => `
-    string_agg(${recordSql(amount)}, '') filter (where ${where}) as ${name}_records,
-    string_agg(${COST_SQL}, '') filter (where ${where}) as ${name}_costs`,
-);
-
-const ROW_PER_SET_SQL = eachSet(
-  name => `('${name}', ${name}_records, ${name}_costs)`,
-);
+const BLOCKS_OF_MONTH_SQL = Object.entries(LINE_SETS)
+  .flatMap(([lineSet, {where, amount}]) =>
+    Object.keys(GRAINS).map(
+      grain => `
+        select '${lineSet}' as line_set, '${grain}' as grain, records, costs
+        from (${packingSql(grain, amount, `month_lines where ${where}`)}) packed`,
+    ),
+  )
+  .join(' union all ');
 
 export const rebuildTouchedBlocks = tx =>
   tx.exec(`
@@ -39,19 +28,18 @@ export const rebuildTouchedBlocks = tx =>
     where line_blocks.rep_id = touched_months.rep_id
       and line_blocks.month = touched_months.month;
 
-    insert into line_blocks (line_set, month, rep_id, records, costs)
-    select line_set, month, rep_id, records, costs
-    from touched_months,
-      lateral (
-        select ${PACKED_SETS_SQL}
-        from (
-          select * from invoices join lines on lines.invoice_id = invoices.id
-          where invoices.rep_id = touched_months.rep_id
-            and day >= month and day < (month + interval '1 month')::date
-          order by ${RECORD_ORDER_SQL}
-        ) ordered_lines
-      ) packed,
-      lateral (values ${ROW_PER_SET_SQL}) sets (line_set, records, costs)
+    insert into line_blocks (line_set, grain, month, rep_id, records, costs)
+    select line_set, grain, month, rep_id, records, costs
+    from touched_months, lateral (
+      with month_lines as materialized (
+        select day, invoice_id, position, customer_id, area_id, item_id,
+          is_return, net_amount, promo_amount, cost
+        from invoices join lines on lines.invoice_id = invoices.id
+        where invoices.rep_id = touched_months.rep_id
+          and day >= month and day < (month + interval '1 month')::date
+      )
+      ${BLOCKS_OF_MONTH_SQL}
+    ) blocks
     where records is not null`);
 
 // What names the caller's view of the sales: the data's version, and the reps
@@ -64,31 +52,29 @@ export const readViewpoint = async tx =>
 
 // The policy decides which blocks a request sums. Naming `costs` makes the
 // database refuse a role without that privilege, even for blocks in memory.
-export const listBlocks = (tx, {lineSet, months, withCosts}) =>
+export const listBlocks = (tx, {lineSet, grain, months, withCosts}) =>
   tx.one(
     `select ${VIEWPOINT_SQL} as viewpoint, coalesce(json_agg(id), '[]') as ids
      from line_blocks
-     where line_set = $1 and month = any ($2::date[])
+     where line_set = $1 and grain = $2 and month = any ($3::date[])
        ${withCosts ? 'and costs is not null' : ''}`,
-    [lineSet, months.map(month => `${month}-01`)],
+    [lineSet, grain, months.map(month => `${month}-01`)],
   );
 
 const readColumn = (tx, column, ids) =>
   tx.rows(
-    `select id, month, rep_id, encode(${column}, 'hex') as packed
+    `select id, grain, month, rep_id, encode(${column}, 'hex') as packed
      from line_blocks where id = any ($1::bigint[])`,
     [ids],
   );
 
 export const readBlocks = async (tx, ids) =>
-  (await readColumn(tx, 'records', ids)).map(row => [
-    row.id,
-    {
-      month: monthNumber(row.month),
-      rep: row.rep_id,
-      ...unpackRecords(Buffer.from(row.packed, 'hex')),
-    },
-  ]);
+  (await readColumn(tx, 'records', ids)).map(row => {
+    const bytes = Buffer.from(row.packed, 'hex');
+    const {dayEnds, columns, amounts} = unpackRecords(row.grain, bytes);
+    const month = monthNumber(row.month);
+    return [row.id, {month, rep: row.rep_id, dayEnds, columns, amounts}];
+  });
 
 export const readBlockCosts = async (tx, ids) =>
   (await readColumn(tx, 'costs', ids)).map(row => [

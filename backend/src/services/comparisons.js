@@ -24,11 +24,11 @@ export async function buildComparison(
   });
   const axis = codeAxis(grouping, directories);
   const groups = sumByGroup(slices, [axis], METRICS[METRIC].figure);
-  const [places] = groups.indexes;
+  const places = groups.keys;
   const [inA, inB] = groups.figures;
   const changeOf = group => inB[group] - inA[group];
   const membersOf = name =>
-    [...places.keys()].filter(
+    [...inA.keys()].filter(
       group => gainLossClass(inA[group], inB[group]) === name,
     );
   const largestChangeFirst = (x, y) =>

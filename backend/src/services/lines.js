@@ -4,7 +4,7 @@ import {METRICS} from '../../../common/metrics.js';
 import {readLinesAt} from '../models/invoices.js';
 import {findPage} from './summing/paging.js';
 import {selectLines} from './summing/selection.js';
-import {totalOf} from './summing/sums.js';
+import {countLines, totalOf} from './summing/totals.js';
 
 // Nothing for a role that is not given cost, and nulls where cost is unknown.
 export function costFigures(netAmount, cost) {
@@ -55,7 +55,8 @@ export async function listLines(tx, query, {pageSize = PAGE_LINES} = {}) {
   if (cursor) {
     return {lines, nextCursor};
   }
-  const {amount, cost, count} = totalOf(slices);
+  const {amount, cost} = totalOf(slices);
+  const count = countLines(slices);
   const total = knownOrNull(METRICS[metric].figure(amount, cost));
   return {lines, nextCursor, count, total, costUnknown: Number.isNaN(cost)};
 }

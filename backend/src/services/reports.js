@@ -4,33 +4,34 @@ import {CHART_ROWS, MAX_REPORT_ROWS} from '../../../common/limits.js';
 import {METRICS} from '../../../common/metrics.js';
 import {lastYearPeriod} from '../../../common/periods.js';
 import {codeAxis, monthAxis} from './summing/axes.js';
-import {firstInOrder, groupComparer} from './summing/ranking.js';
+import {firstGroups} from './summing/ranking.js';
 import {selectLines} from './summing/selection.js';
-import {sumByGroup, totalOf} from './summing/sums.js';
+import {sumByGroup} from './summing/sums.js';
+import {countLines, totalOf} from './summing/totals.js';
 
 const LARGEST_FIRST = '-current';
 
 function groupedRows(slices, axes, {metric, groupBy, sort}, limit) {
   const groups = sumByGroup(slices, axes, METRICS[metric].figure);
-  const {count, indexes, figures} = groups;
+  const {count, figures, totals, indexOn} = groups;
   const toRow = group => {
     const entries = axes.map(
-      (axis, level) => axis.entries[indexes[level][group]],
+      (axis, level) => axis.entries[indexOn(level, group)],
     );
-    return {
-      keys: entries.map(entry => entry.code),
-      labels: entries.map(entry => entry.label),
-      ...againstLastYear(figures[0][group], figures[1][group]),
-    };
+    const {current, lastYear, change, changePct} = againstLastYear(
+      figures[0][group],
+      figures[1][group],
+    );
+    const keys = entries.map(entry => entry.code);
+    const labels = entries.map(entry => entry.label);
+    return {keys, labels, current, lastYear, change, changePct};
   };
-  const firstRows = (rowLimit, ...order) =>
-    firstInOrder(count, rowLimit, groupComparer(groups, ...order)).map(toRow);
+  const order = sort ? [sort] : [LARGEST_FIRST, groupBy.indexOf('month')];
   return {
-    rows: sort
-      ? firstRows(limit, sort)
-      : firstRows(limit, LARGEST_FIRST, groupBy.indexOf('month')),
-    top: firstRows(CHART_ROWS, LARGEST_FIRST),
+    rows: firstGroups(groups, limit, ...order).map(toRow),
+    top: firstGroups(groups, CHART_ROWS, LARGEST_FIRST).map(toRow),
     rowCount: count,
+    totals,
   };
 }
 
@@ -43,30 +44,32 @@ export async function buildReport(tx, query, {maxRows = MAX_REPORT_ROWS} = {}) {
     filters,
     groupings: groupBy,
   });
+  const sides = [0, 1].map(side => slices.filter(slice => slice.side === side));
   const axes = groupBy.map(name =>
     name === 'month' ? monthAxis(periods) : codeAxis(name, directories),
   );
-  const {rows, top, rowCount} =
+  const {rows, top, rowCount, totals} =
     axes.length > 0
       ? groupedRows(slices, axes, query, limit)
-      : {rows: [], top: [], rowCount: 0};
-  const [current, lastYear] = periods.map((_, side) =>
-    totalOf(slices.filter(slice => slice.side === side)),
-  );
+      : {rows: [], top: [], rowCount: 0, totals: sides.map(totalOf)};
   const {figure} = METRICS[metric];
   return {
     rows,
     total: againstLastYear(
-      figure(current.amount, current.cost),
-      figure(lastYear.amount, lastYear.cost),
+      ...totals.map(({amount, cost}) => figure(amount, cost)),
     ),
     truncated: rowCount > rows.length,
     lastYearPeriod: periods[1],
     top,
     rowCount,
-    lineCount: {current: current.count, lastYear: lastYear.count},
-    costUnknown: Number.isNaN(current.cost + lastYear.cost),
+    lineCount: {current: countLines(sides[0]), lastYear: countLines(sides[1])},
+    costUnknown: totals.some(({cost}) => Number.isNaN(cost)),
   };
+}
+
+function dateOfRecord({month, dayEnds}, record) {
+  const day = dayEnds.findIndex(end => end > record);
+  return `${monthFromNumber(month)}-${String(day).padStart(2, '0')}`;
 }
 
 // A metric's figure for each day that has lines, in date order.
@@ -78,13 +81,13 @@ export async function dailyTotals(tx, {metric, from, to, filters}) {
     groupings: [],
   });
   const sums = new Map();
-  for (const {block, costs, lines, start, end} of slices) {
-    for (const line of lines.subarray(start, end)) {
-      const date = dateOfLine(block, line);
+  for (const {block, costs, records, start, end} of slices) {
+    for (const record of records.subarray(start, end)) {
+      const date = dateOfRecord(block, record);
       const [amount, cost] = sums.get(date) ?? [0, 0];
       sums.set(date, [
-        amount + block.amounts[line],
-        cost + (costs?.[line] ?? 0),
+        amount + block.amounts[record],
+        cost + (costs?.[record] ?? 0),
       ]);
     }
   }
@@ -92,9 +95,4 @@ export async function dailyTotals(tx, {metric, from, to, filters}) {
     date,
     total: knownOrNull(METRICS[metric].figure(...sums.get(date))),
   }));
-}
-
-function dateOfLine({month, dayEnds}, line) {
-  const day = dayEnds.findIndex(end => end > line);
-  return `${monthFromNumber(month)}-${String(day).padStart(2, '0')}`;
 }

@@ -6,11 +6,15 @@ import {
 import {GROUPINGS} from '../../../../common/groupings.js';
 import {monthsIn} from '../../../../common/periods.js';
 
-// An axis gives each line an index into its `entries`: by `ofSlice` when a
+// An axis gives each record an index into its `entries`: by `ofSlice` when a
 // whole block shares one, else by looking its `column` up in `indexOfId`.
 
 export const directoriesNeededFor = name =>
   GROUPINGS[name].table ? [name, GROUPINGS[name].through ?? name] : [];
+
+// The field of a block's records that a grouping reads, unless the block says it.
+export const fieldsNeededFor = name =>
+  name === 'month' || name === 'rep' ? [] : [GROUPINGS[name].through ?? name];
 
 // Each month stands with the same month of the other period.
 export function monthAxis(periods) {
@@ -26,17 +30,17 @@ export function monthAxis(periods) {
 
 export function codeAxis(name, directories) {
   const {entries, indexOfId} = directories[name];
-  if (name === 'rep') {
+  const [column] = fieldsNeededFor(name);
+  if (!column) {
     return {entries, ofSlice: ({block}) => indexOfId[block.rep]};
   }
-  const {through} = GROUPINGS[name];
-  if (!through) {
-    return {entries, column: name, indexOfId};
+  if (column === name) {
+    return {entries, column, indexOfId};
   }
-  const owners = directories[through];
+  const owners = directories[column];
   const indexOfOwnerId = new Int32Array(owners.indexOfId.length);
   for (const owner of owners.entries) {
     indexOfOwnerId[owner.id] = indexOfId[owner[name]];
   }
-  return {entries, column: through, indexOfId: indexOfOwnerId};
+  return {entries, column, indexOfId: indexOfOwnerId};
 }

@@ -1,17 +1,17 @@
 import {LRUCache} from 'lru-cache';
 import {readBlockCosts, readBlocks} from '../../models/lineBlocks.js';
 
-// Room for the blocks of about 20 million lines, the least used leaving first.
-const MAX_LINES = 20e6;
-const BLOCK_OVERHEAD_IN_LINES = 50;
+// Room for the blocks of about 20 million records, the least used leaving first.
+const MAX_RECORDS = 20e6;
+const BLOCK_OVERHEAD_IN_RECORDS = 50;
 const BLOCKS_PER_READ = 100;
 
 // Holds lines, never results. Only an id that the database has just listed for
 // the caller leads to a block, and a missing one is read as that caller.
-function remembering(read, countLines) {
+function remembering(read, countRecords) {
   const memory = new LRUCache({
-    maxSize: MAX_LINES,
-    sizeCalculation: value => countLines(value) + BLOCK_OVERHEAD_IN_LINES,
+    maxSize: MAX_RECORDS,
+    sizeCalculation: value => countRecords(value) + BLOCK_OVERHEAD_IN_RECORDS,
   });
   return async (tx, ids) => {
     const held = ids.map(id => memory.get(id));

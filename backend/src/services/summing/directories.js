@@ -17,7 +17,10 @@ const memory = new LRUCache({
 function toDirectory(rows, {none}) {
   const entries = rows
     .map(row => ({...row, label: row.id === 0 ? none : (row.name ?? row.code)}))
-    .sort((a, b) => compareLabels(a.label, b.label));
+    .sort(
+      (a, b) =>
+        compareLabels(a.label, b.label) || compareLabels(a.code, b.code),
+    );
   const highestId = rows.reduce((highest, {id}) => Math.max(highest, id), 0);
   const indexOfId = new Int32Array(highestId + 1);
   entries.forEach((entry, index) => {

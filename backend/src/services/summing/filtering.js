@@ -2,6 +2,9 @@ import {foldCode} from '../../../../common/codes.js';
 import {seesRep} from '../../../../common/roles.js';
 import {forbidden} from '../../errors.js';
 import {codeAxis} from './axes.js';
+import {scratchOf} from './scratch.js';
+
+const keptScratch = scratchOf(Int32Array);
 
 export const activeFilters = filters =>
   Object.entries(filters ?? {}).filter(([, codes]) => codes.length > 0);
@@ -32,39 +35,36 @@ function toCondition([name, codes], directories) {
   return {column, isWantedId};
 }
 
-function keepWanted({lines, start, end}, ids, isWantedId, kept, keptStart) {
-  let keptEnd = keptStart;
+function keepWanted({records, start, end}, ids, isWantedId) {
+  const kept = keptScratch(end - start);
+  let count = 0;
   for (let at = start; at < end; at += 1) {
-    const line = lines[at];
-    // Written without a branch, which a mix of kept and dropped lines mispredicts.
-    kept[keptEnd] = line;
-    keptEnd += isWantedId[ids[line]];
+    if (isWantedId[ids[records[at]]] === 1) {
+      kept[count] = records[at];
+      count += 1;
+    }
   }
-  return keptEnd;
+  return count > 0 ? kept.slice(0, count) : null;
 }
 
 function narrow(slices, {keepsSlice, column, isWantedId}) {
   if (keepsSlice) {
     return slices.filter(keepsSlice);
   }
-  const room = slices.reduce((sum, {start, end}) => sum + end - start, 0);
-  // Not zeroed, so only the part that is written costs anything.
-  const kept = new Int32Array(Buffer.allocUnsafeSlow(room * 4).buffer);
   const narrowed = [];
-  let start = 0;
   for (const slice of slices) {
     const {block, costs, side} = slice;
-    const end = keepWanted(
-      slice,
-      block.columns[column],
-      isWantedId,
-      kept,
-      start,
-    );
-    if (end > start) {
-      narrowed.push({block, costs, side, lines: kept, start, end});
+    const records = keepWanted(slice, block.columns[column], isWantedId);
+    if (records) {
+      narrowed.push({
+        block,
+        costs,
+        side,
+        records,
+        start: 0,
+        end: records.length,
+      });
     }
-    start = end;
   }
   return narrowed;
 }

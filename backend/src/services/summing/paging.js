@@ -27,15 +27,20 @@ function fromCursor(cursor) {
 
 function placesOnDay(slices, day) {
   const places = [];
-  for (const {block, lines, start, end} of slices) {
+  for (const {block, records, start, end} of slices) {
     const {month, dayEnds, columns} = block;
     let at = end - 1;
-    while (at >= start && lines[at] >= dayEnds[day]) {
+    while (at >= start && records[at] >= dayEnds[day]) {
       at -= 1;
     }
-    for (; at >= start && lines[at] >= dayEnds[day - 1]; at -= 1) {
-      const invoice = columns.invoice[lines[at]];
-      places.push({month, day, invoice, position: columns.position[lines[at]]});
+    for (; at >= start && records[at] >= dayEnds[day - 1]; at -= 1) {
+      const invoice = columns.invoice[records[at]];
+      places.push({
+        month,
+        day,
+        invoice,
+        position: columns.position[records[at]],
+      });
     }
   }
   return places;

@@ -1,54 +1,56 @@
 import quickselect from 'quickselect';
 import {figureRanker, parseSort} from '../../../../common/sorting.js';
+import {scratchOf} from './scratch.js';
 
-// The first `limit` of the numbers below `count`, without sorting them all.
-export function firstInOrder(count, limit, compare) {
+const rankScratch = scratchOf(Float64Array);
+const leadScratch = scratchOf(Float64Array);
+
+function tabulate(scratch, count, valueOf) {
+  const values = scratch(count);
+  for (let group = 0; group < count; group += 1) {
+    values[group] = valueOf(group);
+  }
+  return values;
+}
+
+function ranksOf({count, keys, figures: [current, lastYear]}, sort) {
+  const {column, descending} = parseSort(sort);
+  const rankOf = figureRanker(sort);
+  return tabulate(
+    rankScratch,
+    count,
+    column === 'label'
+      ? group => (descending ? -keys[group] : keys[group])
+      : group => rankOf(current[group], lastYear[group]),
+  );
+}
+
+// The first `limit` groups of sumByGroup, without sorting them all. Ties go by
+// label, and `leadingLevel` puts one axis, in its own order, ahead of the sort.
+export function firstGroups(groups, limit, sort, leadingLevel = -1) {
+  const {count, keys, indexOn} = groups;
+  const ranks = ranksOf(groups, sort);
+  const leads =
+    leadingLevel < 0
+      ? ranks
+      : tabulate(leadScratch, count, group => indexOn(leadingLevel, group));
+  // Two infinite ranks differ by NaN, which counts as a tie.
+  const compare = (a, b) =>
+    leads[a] - leads[b] || ranks[a] - ranks[b] || keys[a] - keys[b];
   const kept = [];
-  let worstKept = -1;
+  let lastLead = Infinity;
   const dropTheRest = () => {
     quickselect(kept, limit - 1, 0, kept.length - 1, compare);
     kept.length = limit;
-    worstKept = kept[limit - 1];
+    lastLead = leads[kept[limit - 1]];
   };
-  for (let candidate = 0; candidate < count; candidate += 1) {
-    if (worstKept < 0 || compare(candidate, worstKept) < 0) {
-      kept.push(candidate);
-      if (kept.length === limit * 2) {
-        dropTheRest();
-      }
+  for (let group = 0; group < count; group += 1) {
+    if (leads[group] <= lastLead && kept.push(group) === limit * 2) {
+      dropTheRest();
     }
   }
   if (kept.length > limit) {
     dropTheRest();
   }
   return kept.sort(compare);
-}
-
-// Compares two groups of sumByGroup. Ties fall back on the labels' order, and
-// `leadingLevel` puts one axis, in its own order, ahead of the sort.
-export function groupComparer(
-  {count, indexes, figures},
-  sort,
-  leadingLevel = -1,
-) {
-  const [first, second] = indexes;
-  const byLabels = (a, b) => first[a] - first[b] || second[a] - second[b];
-  const {column, descending} = parseSort(sort);
-  if (column === 'label') {
-    return descending ? (a, b) => byLabels(b, a) : byLabels;
-  }
-  const rankOf = figureRanker(sort);
-  const [current, lastYear] = figures;
-  const ranks = new Float64Array(count);
-  for (let group = 0; group < count; group += 1) {
-    ranks[group] = rankOf(current[group], lastYear[group]);
-  }
-  const byRank = (a, b) => {
-    if (ranks[a] === ranks[b]) {
-      return byLabels(a, b);
-    }
-    return ranks[a] < ranks[b] ? -1 : 1;
-  };
-  const leading = indexes[leadingLevel];
-  return leading ? (a, b) => leading[a] - leading[b] || byRank(a, b) : byRank;
 }
