@@ -10,10 +10,10 @@ trap 'echo "Failed: $BASH_COMMAND" >&2' ERR
 
 source=${1:-$outside/$(npm pack --silent --pack-destination "$outside")}
 cd "$outside"
-npm install --global --prefix "$outside/prefix" "$source"
-test -z "$(find prefix -type d | grep -E 'node_modules/(@?react-native[^/]*|metro|vite)$')"
+npm install --prefix "$outside" "$source"
+test -z "$(find node_modules -type d | grep -E 'node_modules/(@?react-native[^/]*|metro|vite)$')"
 
-export PATH=$outside/prefix/bin:$PATH DATA_DIR=$outside/data HOST=127.0.0.1 PORT=0
+export PATH=$outside/node_modules/.bin:$PATH DATA_DIR=$outside/data HOST=127.0.0.1 PORT=0
 unset DATABASE_URL TLS_CERT TLS_KEY WEB_DIR
 cat >lines.csv <<'CSV'
 invoice_number,invoice_date,customer_name,rep_code,net_amount
