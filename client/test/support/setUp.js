@@ -3,6 +3,13 @@ import {configure} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 15000});
 
+// Queries and lists update on timers of their own, which no test can wrap in
+// act(). Tests wait for what they expect instead.
+const reportError = console.error;
+console.error = (message, ...rest) =>
+  String(message).includes('not wrapped in act') ||
+  reportError(message, ...rest);
+
 // The query cache's timers would keep Jest waiting after the last test.
 const unheld = timer => timer.unref?.() ?? timer;
 timeoutManager.setTimeoutProvider({

@@ -1,9 +1,18 @@
-import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SIZE, SPACE} from '../../constants/theme';
 import {themedStyles} from '../../hooks/useTheme';
 import {OutsideLists} from './OutsideLists';
+
+// react-native-web drops the role of a Modal that another one covers.
+const ALWAYS_A_DIALOG = Platform.OS === 'web' && {accessibilityRole: 'dialog'};
 
 // A panel over a dimmed screen: centred, or rising from the bottom edge.
 export function Overlay({label, centered, tall, onClose, children}) {
@@ -15,6 +24,7 @@ export function Overlay({label, centered, tall, onClose, children}) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      {...ALWAYS_A_DIALOG}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

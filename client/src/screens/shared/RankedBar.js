@@ -1,22 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {Bars, Row, Text, Touchable} from '../../components';
 import {RADIUS, SIZE, SPACE} from '../../constants/theme';
+import {NamedAmount} from './NamedAmount';
 
 // A name and its figure over the row's two years as bars. `note` stands beside the bars.
 export function RankedBar({title, detail, row, value, span, note, onPress}) {
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <Row spread>
-        <Text numberOfLines={2} style={styles.grow}>
-          {title}
-          {detail ? (
-            <Text variant="caption" color="muted">{`  ${detail}`}</Text>
-          ) : null}
-        </Text>
-        <Text variant="strong" digits>
-          {value}
-        </Text>
-      </Row>
+      <NamedAmount amount={value} numberOfLines={2}>
+        {title}
+        {detail ? (
+          <Text variant="caption" color="muted">{`  ${detail}`}</Text>
+        ) : null}
+      </NamedAmount>
       <Row>
         <View style={styles.grow}>
           <Bars bars={yearBars(row)} span={span} />

@@ -24,6 +24,7 @@ import {useInvoice} from '../../../hooks/useSales';
 import {themedStyles} from '../../../hooks/useTheme';
 import {Columns, fillsColumn} from '../../shared/Columns';
 import {LineFacts, LineFlags} from '../../shared/LineParts';
+import {NamedAmount} from '../../shared/NamedAmount';
 import {TablePage} from '../../shared/table/TablePage';
 
 const PARTIES = {customer: 'indigo', rep: 'purple', area: 'teal'};
@@ -78,14 +79,12 @@ function InvoiceLine({line, isSought}) {
   ].filter(Boolean);
   return (
     <Stack gap="xs" style={[styles.line, isSought && styles.sought]}>
-      <Row spread gap="md" style={styles.top}>
-        <Text variant="strong" style={styles.grow}>
-          {line.description}
-        </Text>
-        <Text variant="strong" color="link" digits>
-          {format.money(line.netAmount)}
-        </Text>
-      </Row>
+      <NamedAmount
+        variant="strong"
+        color="link"
+        amount={format.money(line.netAmount)}>
+        {line.description}
+      </NamedAmount>
       <Row spread>
         <View style={styles.grow}>
           {line.sku ? (
@@ -167,7 +166,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.chart.current,
     paddingLeft: SPACE.lg - 3,
   },
-  top: {alignItems: 'flex-start'},
+
   grow: {flex: 1},
   totals: {marginTop: SPACE.md},
   net: {paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.hairline},

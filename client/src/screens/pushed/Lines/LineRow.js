@@ -6,25 +6,24 @@ import {SIZE, SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {unbroken} from '../../../utils/textWidth';
 import {LineFacts, LineFlags} from '../../shared/LineParts';
+import {NamedAmount} from '../../shared/NamedAmount';
 
 // The last of a metric's fields is the one that its figure sums.
-const isMain = (fields, field) => field === fields[fields.length - 1];
+const mainOf = fields => fields[fields.length - 1];
 
 function LineCard({line, fields}) {
   const format = useFormat();
   return (
     <Stack gap="xs" grow>
-      <Row>
-        <Text variant="strong" style={styles.words}>
-          {line.invoiceNumber}
-          <Text
-            variant="caption"
-            color="muted">{`  ${unbroken(format.day(line.date))}`}</Text>
-        </Text>
-        <Text variant="strong" color="link" digits>
-          {format.money(line[fields[fields.length - 1]])}
-        </Text>
-      </Row>
+      <NamedAmount
+        variant="strong"
+        color="link"
+        amount={format.money(line[mainOf(fields)])}>
+        {line.invoiceNumber}
+        <Text
+          variant="caption"
+          color="muted">{`  ${unbroken(format.day(line.date))}`}</Text>
+      </NamedAmount>
       <Text>{line.description}</Text>
       <Text variant="caption" color="muted">
         {line.customerName}
@@ -63,7 +62,7 @@ function LineColumns({line, fields}) {
           digits
           align="right"
           style={styles.amount}
-          {...(isMain(fields, field) && {variant: 'strong', color: 'link'})}>
+          {...(field === mainOf(fields) && {variant: 'strong', color: 'link'})}>
           {format.money(line[field])}
         </Text>
       ))}

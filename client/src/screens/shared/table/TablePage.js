@@ -50,6 +50,8 @@ export function TablePage({
         renderItem,
         keyExtractor: placeOf,
         stickyHeaderIndices: hasHeader ? STICKY : undefined,
+        // Android would switch clipping on and off as the sticky header comes and goes.
+        removeClippedSubviews: false,
         initialNumToRender: 10,
         maxToRenderPerBatch: 4,
         windowSize: 3,

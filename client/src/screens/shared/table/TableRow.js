@@ -16,6 +16,7 @@ export function TableRow({
 }) {
   const styles = useTableStyles();
   const {layout} = shape;
+  const isStacked = layout === 'stacked';
   const name = titles.join(', ');
   const spoken = ({label, text}) => `${name}, ${label}: ${text}`;
   const amounts = cells.map(cell => (
@@ -24,7 +25,7 @@ export function TableRow({
       label={spoken(cell)}
       style={[styles.cell, styles[`${layout}Cell`], shape.cell]}
       onPress={cell.onPress}>
-      {layout === 'stacked' && <Text color="muted">{cell.label}</Text>}
+      {isStacked && <Text color="muted">{cell.label}</Text>}
       <Text
         digits
         variant={cell.isMain ? 'strong' : 'body'}
@@ -34,6 +35,15 @@ export function TableRow({
       </Text>
     </Touchable>
   ));
+  const badgeCell = badge && (
+    <Touchable
+      label={spoken(badge)}
+      style={[styles.cell, isStacked && styles.stackedCell, shape.badge]}
+      onPress={onPress}>
+      {isStacked && <Text color="muted">{badge.label}</Text>}
+      {badge.content}
+    </Touchable>
+  );
   return (
     <View style={isTotal && styles.tinted}>
       <View style={styles.line}>
@@ -48,14 +58,7 @@ export function TableRow({
           ) : null}
         </Touchable>
         {layout === 'line' && amounts}
-        {badge && (
-          <Touchable
-            label={spoken(badge)}
-            style={[styles.cell, shape.badge]}
-            onPress={onPress}>
-            {badge.content}
-          </Touchable>
-        )}
+        {!isStacked && badgeCell}
         <View style={styles.menu}>
           {onExplore && (
             <IconButton
@@ -71,6 +74,7 @@ export function TableRow({
       {layout !== 'line' && (
         <View style={layout === 'grid' && styles.cells}>{amounts}</View>
       )}
+      {isStacked && badgeCell}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GAIN_LOSS_CLASSES} from '../../../../../common/figures.js';
 import {Card, Text, Touchable, shareOf} from '../../../components';
 import {CLASS_LOOKS} from '../../../constants/salesLooks';
@@ -40,22 +40,26 @@ function Step({step, span, isLast}) {
     backgroundColor: chart[step.bar],
   };
   return (
-    <Touchable
-      label={`${step.title}: ${step.exact}`}
-      style={styles.step}
-      onPress={step.onPress}>
-      <View style={styles.plot}>
-        {!isLast && <View style={[styles.thread, {bottom: end}]} />}
-        <View style={[styles.bar, bar]} />
-        <View style={[styles.figure, {bottom: bar.bottom + bar.height}]}>
-          <Label variant="label" color={step.color}>
-            {step.text}
-          </Label>
+    <View style={styles.step}>
+      <View aria-hidden style={styles.drawing}>
+        <View style={styles.plot}>
+          {!isLast && <View style={[styles.thread, {bottom: end}]} />}
+          <View style={[styles.bar, bar]} />
+          <View style={[styles.figure, {bottom: bar.bottom + bar.height}]}>
+            <Label variant="label" color={step.color}>
+              {step.text}
+            </Label>
+          </View>
         </View>
+        <Label color="ink">{step.shortTitle ?? step.title}</Label>
+        <Label>{step.detail}</Label>
       </View>
-      <Label color="ink">{step.shortTitle ?? step.title}</Label>
-      <Label>{step.detail}</Label>
-    </Touchable>
+      <Touchable
+        label={`${step.title}: ${step.exact}`}
+        style={[StyleSheet.absoluteFill, styles.target]}
+        onPress={step.onPress}
+      />
+    </View>
   );
 }
 
@@ -125,12 +129,9 @@ export function Bridge({answer, noun, drill, onSection}) {
 
 const useStyles = themedStyles(colors => ({
   steps: {flexDirection: 'row', marginHorizontal: -SPACE.sm},
-  step: {
-    flex: 1,
-    paddingTop: SPACE.xl,
-    paddingBottom: SPACE.xs,
-    borderRadius: RADIUS.chip,
-  },
+  step: {flex: 1},
+  target: {borderRadius: RADIUS.chip},
+  drawing: {paddingTop: SPACE.xl, paddingBottom: SPACE.xs},
   plot: {
     height: PLOT_HEIGHT,
     marginBottom: 6,
