@@ -3,20 +3,19 @@ import {ENDPOINTS, api} from '../services/api';
 
 // Read once for each visit and never in the background: an edit has to stay
 // based on the goals that the manager was shown.
-const AS_SHOWN = {staleTime: Infinity, gcTime: 0};
-
 export const useGoalPlan = quarter =>
   useQuery({
     queryKey: ['goals', 'plan', quarter],
     queryFn: () => api.get(ENDPOINTS.goalPlan, {quarter}),
-    ...AS_SHOWN,
+    staleTime: 'static',
+    gcTime: 0,
   });
 
 export const useGoalHistory = (repCode, quarter) =>
   useQuery({
     queryKey: ['goals', 'history', quarter, repCode],
     queryFn: () => api.get(ENDPOINTS.goalHistory, {repCode, quarter}),
-    ...AS_SHOWN,
+    gcTime: 0,
   });
 
 export const useGoalSuggestions = () =>
@@ -25,22 +24,22 @@ export const useGoalSuggestions = () =>
 // A goal that someone else deleted is refused like one that never existed.
 export const isConflict = error => [403, 409].includes(error?.status);
 
-function useGoalChange(mutationFn) {
+// After a conflict, the `plan` query shows the goals as they now are.
+function useGoalChange(plan, mutationFn) {
   const queryClient = useQueryClient();
-  const refresh = resource =>
-    queryClient.invalidateQueries({queryKey: [resource]});
   return useMutation({
     mutationFn,
+    onError: error => isConflict(error) && plan.refetch(),
     onSettled() {
-      refresh('team');
+      queryClient.invalidateQueries({queryKey: ['team']});
+      queryClient.invalidateQueries({queryKey: ['goals', 'history']});
     },
-    onError: error => isConflict(error) && refresh('goals'),
   });
 }
 
 // Without `targets`, it deletes the stored `goal`.
-export const useChangeGoal = () =>
-  useGoalChange(({goal, targets, ...repQuarter}) => {
+export const useChangeGoal = plan =>
+  useGoalChange(plan, ({goal, targets, ...repQuarter}) => {
     if (!goal) {
       return api.post(ENDPOINTS.goals, {...repQuarter, ...targets});
     }
@@ -50,5 +49,5 @@ export const useChangeGoal = () =>
       : api.delete(ENDPOINTS.goal(goal.id), basedOn);
   });
 
-export const useSaveTeamGoals = () =>
-  useGoalChange(body => api.put(ENDPOINTS.goals, body));
+export const useSaveTeamGoals = plan =>
+  useGoalChange(plan, body => api.put(ENDPOINTS.goals, body));

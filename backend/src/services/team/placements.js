@@ -70,7 +70,7 @@ export async function placementsPage(
     groupBy,
     q,
     count,
-    historyStart: status.firstInvoiceDate,
+
     nextCursor: next < count ? String(next) : null,
   };
 }

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {MESSAGES} from '../../../../common/messages.js';
 import {TEAM_STRINGS} from '../../constants/strings/team';
 import {useFormat} from '../../hooks/useFormat';
+import {useSession} from '../../hooks/useSession';
 import {Button, Card, Icon, Row, Stack, Text} from '../index';
 import {Stat} from './Stat';
 import {GoalBar, StandingBadge} from './standing';
@@ -29,10 +30,11 @@ function figuresOf({status, remaining, surplus, pace}) {
   ];
 }
 
-function paceMethod(format, {pace, status}, clock) {
+function paceMethod(format, {pace, status}, clock, today) {
+  const asOf = format.dayInYear(clock.asOf);
   const method = TEAM_STRINGS.paceMethod(
     clock,
-    format.dayInYear(clock.asOf),
+    clock.asOf < today ? TEAM_STRINGS.newestInvoice(asOf) : asOf,
     format.money(pace.expected),
   );
   return clock.daysElapsed < EARLY_DAYS && status !== 'met'
@@ -60,6 +62,7 @@ export function NoGoalCard({action}) {
 
 export function GoalCard({title, target, standing, clock, note, action}) {
   const format = useFormat();
+  const {today} = useSession();
   return (
     <Card
       icon="flag-checkered"
@@ -76,7 +79,7 @@ export function GoalCard({title, target, standing, clock, note, action}) {
         clock={clock}
         label={TEAM_STRINGS.pctOfGoal}
       />
-      <Row>
+      <Row wrap>
         {figuresOf(standing).map(([label, cents]) => (
           <Stat
             key={label}
@@ -88,7 +91,7 @@ export function GoalCard({title, target, standing, clock, note, action}) {
       </Row>
       {standing.pace && (
         <Text variant="caption" color="muted">
-          {paceMethod(format, standing, clock)}
+          {paceMethod(format, standing, clock, today)}
         </Text>
       )}
       {note ? (

@@ -15,14 +15,14 @@ export function PastSales({rep: {repCode, name, lastQuarter, lastYear}}) {
     return (
       <SalesStat
         label={label}
-        of={GOAL_STRINGS.fieldOf(label, name)}
+        of={name}
         cents={netSales}
         onPress={() => links.lines(quarterPeriod(quarter), repCode)}
       />
     );
   };
   return (
-    <Row>
+    <Row wrap>
       {sales(lastYear)}
       {sales(lastQuarter)}
       <Stat

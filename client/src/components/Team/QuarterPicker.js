@@ -82,7 +82,7 @@ export function QuarterPicker({quarter, onChange}) {
         onPress={() => onChange(shiftQuarters(quarter, -1))}
       />
       <Touchable
-        label={TEAM_STRINGS.changeQuarter(label)}
+        aria-haspopup="dialog"
         style={styles.chosen}
         onPress={() => setOpen(true)}>
         <Text variant="section">{label}</Text>

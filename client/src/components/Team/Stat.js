@@ -2,19 +2,27 @@ import {StyleSheet, View} from 'react-native';
 import {TEAM_STRINGS} from '../../constants/strings/team';
 import {RADIUS, SIZE} from '../../constants/theme';
 import {useFormat} from '../../hooks/useFormat';
+import {useLayout} from '../../hooks/useLayout';
 import {FitText, Text, Touchable} from '../index';
 
-// A figure under its label. With `onPress` it is a link, named by `spoken`.
+// With large text, a row of them wraps at this width.
+const LEAST_WIDTH = 72;
+
+// A figure under its label. With `onPress` it is a link, and a screen reader
+// adds `purpose` to its visible text.
 export function Stat({
+  swatch,
   label,
   note,
   value,
   short,
-  spoken,
+  purpose,
   align,
   style,
   onPress,
 }) {
+  const {fontScale} = useLayout();
+  const visible = [label, value, note].filter(Boolean).join(' ');
   const Frame = onPress ? Touchable : View;
   const caption = text =>
     text ? (
@@ -24,8 +32,12 @@ export function Stat({
     ) : null;
   return (
     <Frame
-      style={[styles.stat, style]}
-      {...(onPress && {label: spoken, onPress: () => onPress()})}>
+      style={[styles.stat, label && {minWidth: LEAST_WIDTH * fontScale}, style]}
+      {...(onPress && {
+        label: `${visible}, ${purpose}`,
+        onPress: () => onPress(),
+      })}>
+      {swatch}
       {caption(label)}
       <FitText
         digits
@@ -41,15 +53,14 @@ export function Stat({
 }
 
 // A sales figure, which opens its invoice lines. `of` says whose or which.
-export function SalesStat({cents, label, of = label, ...props}) {
+export function SalesStat({cents, of, ...props}) {
   const format = useFormat();
-  const value = format.money(cents);
+
   return (
     <Stat
-      label={label}
-      value={value}
+      value={format.money(cents)}
       short={format.shortMoney(cents)}
-      spoken={TEAM_STRINGS.linesOf(of, value)}
+      purpose={TEAM_STRINGS.linesOf(of)}
       {...props}
     />
   );

@@ -2,6 +2,8 @@ import {shownPercentOfGoal} from '../../../../common/goals.js';
 import {TEAM_STRINGS} from '../../constants/strings/team';
 import {Badge, ProgressBar} from '../index';
 
+const EXACT_BELOW_CENTS = 100000;
+
 // A standing is the server's {status, pctOfGoal, remaining, surplus, pace}.
 const LOOKS = {
   met: {tone: 'positive', icon: 'check', bar: 'up'},
@@ -27,8 +29,9 @@ const gapOf = ({status, surplus, remaining, pace}) =>
 // The status, and by how much.
 export function gapText(format, standing) {
   const gap = gapOf(standing);
+  const style = gap < EXACT_BELOW_CENTS ? 'money' : 'shortMoney';
   return gap
-    ? TEAM_STRINGS.gap[standing.status](format.shortMoney(gap))
+    ? TEAM_STRINGS.gap[standing.status](format[style](gap))
     : TEAM_STRINGS.statuses[standing.status];
 }
 

@@ -7,7 +7,7 @@ export const TEAM_STRINGS = {
   title: 'Team',
   quarter: quarter => `${quarter.slice(5)} ${quarter.slice(0, 4)}`,
   chooseQuarter: 'Choose a quarter',
-  changeQuarter: label => `${label}, choose another quarter`,
+
   previousQuarter: 'Previous quarter',
   nextQuarter: 'Next quarter',
   previousYear: 'Previous year',
@@ -38,7 +38,7 @@ export const TEAM_STRINGS = {
   placementsNote: (count, target) => `${count} of ${target} where targeted`,
   provisionalNote: 'Some are provisional',
   targetNote: 'against the target',
-  linesOf: (label, amount) => `${label}: ${amount}, show invoice lines`,
+  linesOf: subject => `invoice lines of ${subject}`,
   withoutRep: amount => `The total includes ${amount} invoiced without a rep.`,
 
   statuses: {
@@ -63,6 +63,7 @@ export const TEAM_STRINGS = {
   overBy: 'Over by',
   paceMethod: ({daysElapsed, days, daysLeft}, asOf, expected) =>
     `Pace spreads the goal evenly over the quarter's ${days} calendar days. By ${asOf}, day ${daysElapsed}, ${expected} is due: the mark on the bar. ${counted(daysLeft, 'day')} to go.`,
+  newestInvoice: day => `${day} (the newest invoice)`,
   earlyDays: 'This early, one invoice can change it.',
   countsOnly: (withGoal, all, amount) =>
     `Counts the ${withGoal} of ${all} reps with a goal, who sold ${amount}.`,
@@ -71,8 +72,8 @@ export const TEAM_STRINGS = {
   setGoals: 'Set goals',
   editGoal: 'Edit goal',
   editGoals: 'Edit goals',
-  goalOf: (name, amount) => `Goal of ${name}: ${amount}, edit`,
-  setGoalFor: name => `Set goal for ${name}`,
+  goalOf: name => `edit the goal of ${name}`,
+  forRep: name => `for ${name}`,
   managerSetsGoals: 'Goals are set by the sales manager.',
 
   closedAt: (label, percent) => `${label} closed at ${percent} of goal`,
@@ -86,6 +87,7 @@ export const TEAM_STRINGS = {
   reps: 'Reps',
   rep: 'Rep',
   sortBy: label => `Sort by ${label}`,
+  tapToReverse: direction => `${direction}; tap to reverse`,
   sortTitle: 'Sort reps',
   directions: {
     figure: {descending: 'highest first', ascending: 'lowest first'},
@@ -97,7 +99,7 @@ export const TEAM_STRINGS = {
   soFar: 'So far',
   wholeQuarter: 'Whole quarter',
   goalLine: 'Goal line',
-  through: day => `Through ${day}. Tap the chart for another day.`,
+  through: day => `Through ${day}. Tap for another day.`,
   chartSummary:
     'Net sales added up day by day, against the goal line and last year',
   months: 'Monthly progress',
@@ -116,7 +118,7 @@ export const TEAM_STRINGS = {
   invoiceOn: (number, day) => `Invoice ${number} · ${day}`,
   countsBecause: day => `No purchase since ${day}`,
   provisional: 'Provisional',
-  provisionalBecause: day => `No purchase since records begin, ${day}`,
+  provisionalBecause: 'No earlier purchase in the imported invoices',
   provisionalHint: `Provisional placements count, but lie in the first ${PLACEMENT_MONTHS} months of imported invoices, so earlier purchases are unknown.`,
   noPlacements: 'No placements in this quarter.',
   showMore: 'Show more placements',
@@ -188,5 +190,6 @@ export const GOAL_STRINGS = {
   total: (count, all) => `Goals for ${count} of ${counted(all, 'rep')}`,
   saveAll: 'Save goals',
   savedAll: 'Goals saved.',
-  checkFields: 'Nothing was saved. Check the marked fields.',
+  checkFields: (name, more) =>
+    `Nothing was saved. Check the fields of ${name}${more > 0 ? ` and ${more} more` : ''}.`,
 };

@@ -68,7 +68,7 @@ export function GoalEditorScreen({navigation, route}) {
   const rep = shownData(plan)?.reps.find(
     ({repCode}) => foldCode(repCode) === foldCode(route.params.repCode),
   );
-  const change = useChangeGoal();
+  const change = useChangeGoal(plan);
   // What was typed stays when the rep, the quarter or the stored goal changes.
   const {control, handleSubmit, formState} = useForm({
     resolver: joiResolver(goalForm(format)),

@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 import {lastYearPeriod} from '../../../../../common/periods.js';
-import {Card, Row, Segmented, Stack} from '../../../components';
+import {Card, Row, Segmented} from '../../../components';
 import {SalesStat, Stat} from '../../../components/Team/Stat';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
@@ -17,13 +16,10 @@ const RANGES = [
   {value: false, label: TEAM_STRINGS.wholeQuarter},
 ];
 
-const Legend = ({name, children}) => (
-  <Stack grow style={styles.legend}>
-    <Svg width={24} height={4}>
-      <SeriesLine name={name} path="M2 2 L22 2" />
-    </Svg>
-    <Row>{children}</Row>
-  </Stack>
+const swatchOf = name => (
+  <Svg width={24} height={8}>
+    <SeriesLine name={name} path="M2 2 L22 2" />
+  </Svg>
 );
 
 export function CumulativeCard({rep: {days, clock, repCode}}) {
@@ -52,37 +48,33 @@ export function CumulativeCard({rep: {days, clock, repCode}}) {
         />
       )}
       <CumulativeChart days={shown} chosen={chosen} onChoose={setTouched} />
-      <Row>
-        <Legend name="netSales">
-          <SalesStat
-            label={TEAM_STRINGS.netSales}
-            of={format.period(period)}
-            cents={day.netSales}
-            onPress={
-              day.netSales !== null && (() => links.lines(period, repCode))
-            }
-          />
-        </Legend>
+      <Row wrap>
+        <SalesStat
+          swatch={swatchOf('netSales')}
+          label={TEAM_STRINGS.netSales}
+          of={format.period(period)}
+          cents={day.netSales}
+          onPress={
+            day.netSales !== null && (() => links.lines(period, repCode))
+          }
+        />
+
         {day.goal !== null && (
-          <Legend name="goal">
-            <Stat
-              label={TEAM_STRINGS.goalLine}
-              value={format.money(day.goal)}
-              short={format.shortMoney(day.goal)}
-            />
-          </Legend>
-        )}
-        <Legend name="lastYear">
-          <SalesStat
-            label={TEAM_STRINGS.lastYear}
-            of={format.period(lastYearPeriod(period))}
-            cents={day.lastYear}
-            onPress={() => links.lines(lastYearPeriod(period), repCode)}
+          <Stat
+            swatch={swatchOf('goal')}
+            label={TEAM_STRINGS.goalLine}
+            value={format.money(day.goal)}
+            short={format.shortMoney(day.goal)}
           />
-        </Legend>
+        )}
+        <SalesStat
+          swatch={swatchOf('lastYear')}
+          label={TEAM_STRINGS.lastYear}
+          of={format.period(lastYearPeriod(period))}
+          cents={day.lastYear}
+          onPress={() => links.lines(lastYearPeriod(period), repCode)}
+        />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({legend: {gap: 0}});

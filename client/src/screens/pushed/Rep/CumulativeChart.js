@@ -9,7 +9,7 @@ import {useColors} from '../../../hooks/useTheme';
 
 const HEIGHT = 200;
 const MARGIN = {top: 10, right: 8, bottom: 24, left: 46};
-const MOST_DAY_LABELS = 4;
+const DAY_LABEL_ROOM = 90;
 
 // Each names a figure of a day. Lines differ by their dashes, not only by colour.
 export const SERIES = {
@@ -70,7 +70,9 @@ function Drawing({days, chosen, width, plot: {ticks, x, y, pathOf}}) {
   const colors = useColors();
   const format = useFormat();
   const last = days.length - 1;
-  const labelEvery = Math.ceil(days.length / MOST_DAY_LABELS);
+  const labelEvery = Math.ceil(
+    days.length / Math.max(1, Math.floor(width / DAY_LABEL_ROOM)),
+  );
   const lastSold = days.filter(day => day.netSales !== null).length - 1;
   const backToFront = Object.keys(SERIES)
     .filter(name => days[0][name] !== null)

@@ -26,16 +26,21 @@ function Month({month, repCode}) {
         </Text>
       </Row>
       {hasProgress && <ProgressBar percent={month.pctOfGoal} />}
-      <Row>
+      <Row wrap>
         {hasBegun ? (
           <SalesStat
             label={TEAM_STRINGS.netSales}
             of={name}
+            style={styles.netSales}
             cents={month.netSales}
             onPress={() => links.lines(month, repCode)}
           />
         ) : (
-          <Stat label={TEAM_STRINGS.netSales} value={STRINGS.unknown} />
+          <Stat
+            label={TEAM_STRINGS.netSales}
+            value={STRINGS.unknown}
+            style={styles.netSales}
+          />
         )}
         <SalesStat
           label={
@@ -52,7 +57,6 @@ function Month({month, repCode}) {
           align="right"
           label={TEAM_STRINGS.placements}
           value={format.number(hasBegun ? month.placements : null)}
-          style={styles.placements}
         />
       </Row>
     </Stack>
@@ -85,6 +89,6 @@ const useStyles = themedStyles(colors => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  lastYear: {flex: 1.1},
-  placements: {flex: 0.75},
+  netSales: {flex: 1.35},
+  lastYear: {flex: 1.45},
 }));

@@ -69,19 +69,20 @@ const Placement = memo(({placement, page, isFirst, isLast}) => {
             invoiceNumber,
             format.day(firstInvoiceDate),
           )}
-          trailing={
-            provisional && (
-              <Badge tone="warning" title={TEAM_STRINGS.provisional} />
-            )
-          }
+
           onPress={() => links.invoice({id: invoiceId})}>
           <Text variant="caption" color="muted">
             {provisional
-              ? TEAM_STRINGS.provisionalBecause(format.day(page.historyStart))
+              ? TEAM_STRINGS.provisionalBecause
               : TEAM_STRINGS.countsBecause(
                   format.day(placement.noPurchaseSince),
                 )}
           </Text>
+          {provisional && (
+            <Row>
+              <Badge tone="warning" title={TEAM_STRINGS.provisional} />
+            </Row>
+          )}
         </ListRow>
       </CardSlice>
     </View>

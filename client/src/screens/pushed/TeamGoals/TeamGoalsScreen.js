@@ -49,6 +49,7 @@ function TeamGoals({plan, navigation}) {
   const {confirm, dialog} = useConfirm();
   const reps = shownData(plan)?.reps ?? [];
   const form = useTeamGoalsForm({
+    plan,
     quarter,
     reps,
     confirm,

@@ -10,9 +10,9 @@ const differs = (targets, goal) =>
   Object.keys(targets).some(name => targets[name] !== (goal?.[name] ?? null));
 
 // The form of a quarter's goals: one row for each of `reps`, in their order.
-export function useTeamGoalsForm({quarter, reps, confirm, onSaved}) {
+export function useTeamGoalsForm({plan, quarter, reps, confirm, onSaved}) {
   const format = useFormat();
-  const saving = useSaveTeamGoals();
+  const saving = useSaveTeamGoals(plan);
   const {control, handleSubmit, getValues, setValue, formState} = useForm({
     resolver: joiResolver(teamGoalsForm(format)),
     values: {goals: reps.map(rep => asTyped(format, rep.goal))},
@@ -60,15 +60,17 @@ export function useTeamGoalsForm({quarter, reps, confirm, onSaved}) {
     }
   }
 
+  const mistyped = reps.filter((_, index) => formState.errors.goals?.[index]);
   return {
     control,
     fill,
     save: handleSubmit(save),
     isDirty: Object.keys(formState.dirtyFields).length > 0,
     isSaving: saving.isPending,
-    problem: formState.errors.goals
-      ? GOAL_STRINGS.checkFields
-      : saving.error?.message,
+    problem:
+      mistyped.length > 0
+        ? GOAL_STRINGS.checkFields(mistyped[0].name, mistyped.length - 1)
+        : saving.error?.message,
     hasConflict: ({repCode}) =>
       saving.error?.body?.conflicts?.some(each => each.repCode === repCode),
   };

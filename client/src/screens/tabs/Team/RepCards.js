@@ -4,7 +4,7 @@ import {parseSort} from '../../../../../common/sorting.js';
 import {
   Card,
   Chip,
-  Icon,
+  ChoiceRow,
   ListRow,
   Row,
   Sheet,
@@ -21,9 +21,12 @@ import {
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 import {RepGoal, RepPlacements, RepSales} from './RepFigures';
 import {REP_COLUMNS, directionOf, sortAfterTap} from './repOrder';
+
+const LEAST_ROOM_BESIDE_NAME = 350;
 
 export function SortChip({sort, onSort}) {
   const [isOpen, setOpen] = useState(false);
@@ -45,14 +48,17 @@ export function SortChip({sort, onSort}) {
           onClose={() => setOpen(false)}>
           {Object.entries(REP_COLUMNS).map(([column, {label}]) => {
             const next = sortAfterTap(sort, column);
-            const {icon, text} = directionOf(next);
+            const isChosen = column === sorted;
             return (
-              <ListRow
+              <ChoiceRow
                 key={column}
-                divider
-                leading={<Icon name={icon} color="link" />}
+                isChosen={isChosen}
                 title={label}
-                subtitle={text}
+                detail={
+                  isChosen
+                    ? TEAM_STRINGS.tapToReverse(direction.text)
+                    : directionOf(next).text
+                }
                 onPress={() => {
                   setOpen(false);
                   onSort(next);
@@ -69,35 +75,42 @@ export function SortChip({sort, onSort}) {
 export function RepCard({rep, team}) {
   const format = useFormat();
   const links = useTeamLinks();
+  const hasRoom = useLayout().textRoom >= LEAST_ROOM_BESIDE_NAME;
+  const percent = rep.goal && (
+    <Text variant="header" digits>
+      {goalPercent(format, rep)}
+    </Text>
+  );
   return (
     <Card flush style={styles.card}>
       <ListRow
         leading={<Initials rep={rep} />}
         title={rep.name}
-        trailing={
-          rep.goal && (
-            <Text variant="header" digits>
-              {goalPercent(format, rep)}
-            </Text>
-          )
-        }
+        trailing={hasRoom && percent}
         onPress={() =>
           links.rep({repCode: rep.repCode, quarter: team.quarter})
         }>
-        <Row>
+        <Row wrap>
+          {!hasRoom && percent}
           <StandingBadge standing={rep} title={gapText(format, rep)} />
         </Row>
       </ListRow>
       <Stack gap="sm" style={styles.figures}>
         {rep.goal && <GoalBar standing={rep} clock={team.clock} />}
-        <Row>
-          <RepSales rep={rep} team={team} label={TEAM_STRINGS.netSales} />
-          <RepGoal rep={rep} team={team} label={TEAM_STRINGS.goal} />
-          <RepPlacements
+        <Row wrap>
+          <RepSales
             rep={rep}
-            label={TEAM_STRINGS.placements}
-            style={styles.placements}
+            team={team}
+            label={TEAM_STRINGS.netSales}
+            style={styles.amount}
           />
+          <RepGoal
+            rep={rep}
+            team={team}
+            label={TEAM_STRINGS.goal}
+            style={styles.amount}
+          />
+          <RepPlacements rep={rep} label={TEAM_STRINGS.placements} />
         </Row>
       </Stack>
     </Card>
@@ -107,5 +120,5 @@ export function RepCard({rep, team}) {
 const styles = StyleSheet.create({
   card: {marginBottom: SPACE.md},
   figures: {paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm},
-  placements: {flex: 0.75},
+  amount: {flex: 1.35},
 });

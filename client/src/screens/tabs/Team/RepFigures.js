@@ -27,9 +27,7 @@ export function RepGoal({rep: {goal, name, repCode}, team, ...props}) {
     <Stat
       value={value}
       short={goal && format.shortMoney(goal.netSalesTarget)}
-      spoken={
-        goal ? TEAM_STRINGS.goalOf(name, value) : TEAM_STRINGS.setGoalFor(name)
-      }
+      purpose={goal ? TEAM_STRINGS.goalOf(name) : TEAM_STRINGS.forRep(name)}
       onPress={
         links.goal && (() => links.goal({repCode, quarter: team.quarter}))
       }

@@ -70,7 +70,7 @@ function RepRow({rep, team}) {
     goal: <RepGoal rep={rep} team={team} align="right" />,
     pctOfGoal: (
       <Stack gap="sm">
-        <Row spread>
+        <Row spread wrap>
           <Text variant="strong" digits>
             {goalPercent(format, rep)}
           </Text>
