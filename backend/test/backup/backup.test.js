@@ -126,7 +126,10 @@ test('a file that is not whole, or is too new, is refused and changes nothing', 
   });
 });
 
-test('restore refuses a database that has data, or that the server holds', async () => {
+test('restore refuses a missing file, and a database that has data or that the server holds', async () => {
+  expect(await runCommand(target.env, ['restore', 'gone'])).toEqual(
+    refusal('There is no file gone.'),
+  );
   await runCommand(target.env, ['restore', file]);
   expect(await runCommand(target.env, ['restore', file])).toEqual(
     refusal('already has accounts or invoices'),

@@ -25,7 +25,11 @@ export function syncPath(fileOrFolder) {
 }
 
 export async function makePrivate(dataDir) {
-  await mkdir(dataDir, {recursive: true});
+  await mkdir(dataDir, {recursive: true}).catch(cause => {
+    throw new Error('DATA_DIR must be a folder that this user may write.', {
+      cause,
+    });
+  });
   if ((await stat(dataDir)).mode & STICKY_BIT) {
     throw new UserError(
       `DATA_DIR must be a folder of its own, but all users share ${dataDir}. Name a folder inside it.`,

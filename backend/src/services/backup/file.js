@@ -1,4 +1,4 @@
-import {createReadStream, createWriteStream} from 'node:fs';
+import {createReadStream, createWriteStream, statSync} from 'node:fs';
 import {rename, rm} from 'node:fs/promises';
 import {compose} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
@@ -51,6 +51,9 @@ export async function startsAsBackup(file) {
 
 // Reads the whole file, so that nothing is restored from one that is not whole.
 export async function refuseUnlessWhole(file) {
+  if (!statSync(file, {throwIfNoEntry: false})?.isFile()) {
+    throw new UserError(`There is no file ${file}.`);
+  }
   const last = await readLines(file)
     .reduce((_, line) => line, null)
     .catch(unlessUnpacking);
