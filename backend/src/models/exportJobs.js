@@ -6,18 +6,31 @@ const JOB = `id, owner_id as "ownerId", format, spec, recipients, note, status,
 export const findJob = (tx, id) =>
   tx.one(`select ${JOB} from export_jobs where id = $1`, [id]);
 
-export const findJobByKey = (tx, key) =>
-  tx.one(`select ${JOB} from export_jobs where idempotency_key = $1`, [key]);
+const REQUEST = 'format, spec, recipients, note, idempotency_key';
+
+const toParams = ({format, spec, recipients, note}, key) => [
+  format,
+  JSON.stringify(spec),
+  recipients,
+  note,
+  key,
+];
+
+// The job of the same request under the same key.
+export const findRepeatedJob = (tx, request, key) =>
+  tx.one(
+    `select ${JOB} from export_jobs where (${REQUEST}) = ($1, $2, $3, $4, $5)`,
+    toParams(request, key),
+  );
 
 // Null when the key is taken.
-export const insertJob = (tx, {format, spec, recipients, note}, key, at) =>
+export const insertJob = (tx, request, key, at) =>
   tx.one(
-    `insert into export_jobs
-       (format, spec, recipients, note, idempotency_key, created_at)
+    `insert into export_jobs (${REQUEST}, created_at)
      values ($1, $2, $3, $4, $5, $6)
      on conflict (owner_id, idempotency_key) do nothing
      returning ${JOB}`,
-    [format, JSON.stringify(spec), recipients, note, key, at],
+    [...toParams(request, key), at],
   );
 
 // Null unless the job had failed.

@@ -1,10 +1,9 @@
-import {isDeepStrictEqual} from 'node:util';
 import {UserError} from '../../errors.js';
 import {recordAudit} from '../../models/audit.js';
 import {
   findFile,
   findJob,
-  findJobByKey,
+  findRepeatedJob,
   insertJob,
   restartJob,
 } from '../../models/exportJobs.js';
@@ -12,23 +11,15 @@ import {ownRecord} from '../ownRecords.js';
 import {wakeExportRunner} from './runner.js';
 import {nameExport, requireExportable} from './tables/index.js';
 
-function requireSameRequest(job, request) {
-  const {format, spec, recipients, note} = job;
-  const stored = {format, spec, recipients, note};
-  if (!isDeepStrictEqual(stored, request)) {
+async function startOrRestart(tx, request, key, {now, today}) {
+  const at = now();
+  const created = await insertJob(tx, request, key, at);
+  const known = created ?? (await findRepeatedJob(tx, request, key));
+  if (!known) {
     throw new UserError('This Idempotency-Key belongs to a different export.', {
       status: 409,
       code: 'key_in_use',
     });
-  }
-}
-
-async function startOrRestart(tx, request, key, {now, today}) {
-  const at = now();
-  const created = await insertJob(tx, request, key, at);
-  const known = created ? null : await findJobByKey(tx, key);
-  if (known) {
-    requireSameRequest(known, request);
   }
   const started = created ?? (await restartJob(tx, known.id));
   if (started) {
