@@ -39,7 +39,8 @@ const fileLinesOf = ids => `
   join file_mentions item on item.ref = item_ref`;
 
 // Lists in file_matches the stored invoice that each of the file's stands for.
-// A void that names no type stands for a sale, or else for a credit.
+// A void that names no type stands for a sale, or else for a credit that the
+// file does not bring itself.
 export function matchStoredInvoices(tx, {yearlyNumbers}) {
   const sameYear = `extract(year from stored.day) = extract(year from file.day)`;
   return createWorkTable(
@@ -49,6 +50,8 @@ export function matchStoredInvoices(tx, {yearlyNumbers}) {
      from file_invoices file
      join invoices stored on stored.key = file.key
        and file.type in (stored.type, 'any') ${yearlyNumbers ? `and ${sameYear}` : ''}
+     where file.type <> 'any' or stored.type = 'sale'
+       or file.key not in (select key from file_invoices where type = 'credit')
      order by invoice, stored.type desc, ${sameYear} desc, abs(stored.day - file.day)`,
   );
 }
@@ -113,6 +116,10 @@ export async function storeInvoices(tx) {
        order by day, number, type
      ) in_order`,
   );
+  // An invoice's lines are read together, and most files already have them so.
+  const isScattered = await tx.one(
+    'select from file_invoices where is_split limit 1',
+  );
   await tx.exec(`
     delete from lines where invoice_id in (${OUTGOING_IDS});
     delete from invoices where id in (${OUTGOING_IDS});
@@ -121,6 +128,6 @@ export async function storeInvoices(tx) {
     insert into lines (invoice_id, position, rep_id, ${LINE})
     select id, position, rep_id, ${LINE}
     from (${fileLinesOf('(select invoice, id, rep_id from stored_invoices)')}) file
-    order by id, position`);
+    ${isScattered ? 'order by id, position' : ''}`);
   await noteTouchedInvoices(tx, 'select id from stored_invoices');
 }

@@ -37,7 +37,7 @@ export async function loadStagedFile(tx, chunksOf) {
 // Gathers runs into file_invoices, each known by its first run. A blank
 // customer, rep or area takes the one on the invoice's other lines.
 export async function gatherInvoices(tx, {yearlyNumbers}) {
-  const identity = `key, type${yearlyNumbers ? ', extract(year from day)::int' : ''}`;
+  const identity = `key, type = 'credit'${yearlyNumbers ? ', extract(year from day)::int' : ''}`;
   await createWorkTable(
     tx,
     'file_runs',

@@ -2,9 +2,13 @@ import {HEADINGS_COLUMN} from '../../../../common/importFields.js';
 import {times, toCents} from './cells/numbers.js';
 import {cellText, readCode, readText} from './cells/text.js';
 import {readFlag, readStatus, readType, readXeroStatus} from './cells/words.js';
+import {overflowFinder} from './layout/overflow.js';
 import {BadValue, shortened} from './refusals.js';
 
 const NO_SALES = ['draft', 'payment', 'estimate', 'order'];
+
+// Some tools write invoice 1001 as 1001.0, which must not become a second one.
+const WHOLE_AS_DECIMAL = /(?<=^\d+)\.0$/;
 
 // Without a code column, the name serves as the code.
 export const NAME_FOR_CODE = {
@@ -34,6 +38,7 @@ export function createLineReader(
   {dates, numbers, currency, headings, replacePeriod},
 ) {
   const {headers, columns, system} = layout;
+  const overflowOf = overflowFinder(layout);
   let current;
   let problems;
   let previous = {};
@@ -85,7 +90,9 @@ export function createLineReader(
   const code = name => field(name, readCode);
   const numberAt = headers.indexOf(columns.invoice_number);
   const read = {
-    number: field('invoice_number', cell => required(readCode(cell))),
+    number: field('invoice_number', cell =>
+      required(readCode(cell)).replace(WHOLE_AS_DECIMAL, ''),
+    ),
     day: field('invoice_date', readDay),
     type: field('invoice_type', readType),
     status: field('status', system === 'xero' ? readXeroStatus : readStatus),
@@ -168,25 +175,9 @@ export function createLineReader(
     };
   }
 
-  function checkWidth() {
-    const extra =
-      current.cells.length > headers.length &&
-      current.cells.slice(headers.length).find(cellText);
-    if (extra) {
-      problems.push({
-        row: current.row,
-        column: `after ${headers.findLast(Boolean)}`,
-        value: shortened(cellText(extra)),
-        reason:
-          'has no header. A value before it may hold a separator outside quotation marks',
-      });
-    }
-  }
-
   return row => {
     current = row;
-    problems = [];
-    checkWidth();
+    problems = overflowOf(row);
     const head = readHead();
     if (head.skip) {
       return head;

@@ -61,8 +61,9 @@ export function otherRowSorter({headers, columns}, {headings, isDate}) {
     if (INVOICE_NUMBER.test(number)) {
       return null;
     }
-    if (!amount) {
-      return 'heading';
+    const hasFigures = amount && texts.some(text => /\d/.test(text));
+    if (!hasFigures) {
+      return hasDate && texts.length > 2 ? null : 'heading';
     }
     return texts.some(text => /\p{L}{4}/u.test(text)) || hasDate
       ? null

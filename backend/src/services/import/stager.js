@@ -52,7 +52,9 @@ export function createStager(descriptors) {
     const ref = (lastRef += 1);
     const kept = detached({code, name, brand, unit, ref});
     latest.set(kept.code, kept);
-    const texts = [foldCode(code), code, name].map(escaped).join('\t');
+    const texts = [foldCode(code), code, name]
+      .map(text => escaped(text.normalize()))
+      .join('\t');
     mentions.add(
       `${ref}\t${dimension}\t${texts}\t${brandRef}\t${escaped(unit)}\n`,
     );

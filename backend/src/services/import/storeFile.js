@@ -22,6 +22,7 @@ function notesOn(file, {hasCost}) {
   const showsReturns = file.offeredColumns & (BIT.qty | BIT.is_return);
   return [
     ...file.notes,
+    !hasLines && 'The file has no invoice lines.',
     hasLines &&
       !hasCost &&
       'The file has no cost, so profit and margin that include it show "—".',

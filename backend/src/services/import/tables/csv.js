@@ -4,8 +4,7 @@ import {MAX_ROW_LENGTH, SAMPLE_ROWS} from '../limits.js';
 import {refusal} from '../refusals.js';
 import {recogniseEncoding, textOf} from './text.js';
 
-// With a space first: the parser sees a quote only right after the separator.
-const SEPARATORS = [', ', '; ', ',', ';', '\t', '|'];
+const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_CHARACTERS = 200000;
 
 async function startOf(texts) {
@@ -73,7 +72,11 @@ export async function csvTables(source, given) {
   const start = await startOf(textOf(source, encoding));
   // Cells are trimmed, so "\n" also serves files with "\r\n", or with both.
   const newline = Papa.parse(start, {preview: 1}).meta.linebreak.at(-1);
-  return SEPARATORS.map(delimiter => ({
+  // The parser sees a quotation mark only right after the separator.
+  const spaced = SEPARATORS.filter(
+    sign => start.includes(`${sign} "`) && !start.includes(`${sign}"`),
+  ).map(sign => `${sign} `);
+  return [...spaced, ...SEPARATORS].map(delimiter => ({
     encoding,
     sample: Papa.parse(start, {
       delimiter,

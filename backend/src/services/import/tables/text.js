@@ -78,7 +78,7 @@ export async function* textOf(source, encoding, onBytesRead) {
     }
     yield decoder.end() ?? '';
   } catch (error) {
-    throw error instanceof TypeError
+    throw error.name === 'TypeError'
       ? refusal(
           `Part of the file is not ${encoding} text. Save it as UTF-8, or name its encoding (--encoding).`,
         )
