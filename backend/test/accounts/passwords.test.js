@@ -33,6 +33,7 @@ describe('a new password', () => {
     ['analyst', `${'żółć '.repeat(8)}x`, /72 bytes/],
     ['analyst', 'Password1234', /too common/],
     ['rep', 'passwordpassword', /too common/],
+    ['rep', 'Sunshine12345678!', /too common/],
     ['rep', '123456789012345', /too common/],
     ['rep', 'qwertyuiopasdfghjkl', /too common/],
     ['rep', ' '.repeat(20), /too common/],

@@ -9,6 +9,7 @@ const BCRYPT_COST = 11;
 const NOBODYS_HASH = bcrypt.genSaltSync(BCRYPT_COST) + '.'.repeat(31);
 
 const SHORTEST_REPEATED_PART = 6;
+const COUNTING = /123(4|45|456|4567|45678|456789|4567890)?!*$/;
 const KEY_RUNS = [
   '0123456789'.repeat(4),
   '9876543210'.repeat(4),
@@ -20,7 +21,8 @@ const fitsBcrypt = password =>
   Buffer.byteLength(password) <= MAX_PASSWORD_BYTES;
 
 // Few listed passwords are long enough by themselves, so the ways in which
-// people stretch one are refused too: repeating it, or running along the keys.
+// people stretch one are refused too: repeating it, counting on after it,
+// or running along the keys.
 async function isCommon(password, email) {
   // Unpacking the list is slow enough to spare every command that has no use for it.
   const {dictionary} = await import('@zxcvbn-ts/language-common');
@@ -30,8 +32,9 @@ async function isCommon(password, email) {
   return (
     folded === email ||
     part.length < SHORTEST_REPEATED_PART ||
-    listed.includes(folded) ||
-    listed.includes(part) ||
+    [folded, part, folded.replace(COUNTING, '')].some(word =>
+      listed.includes(word),
+    ) ||
     KEY_RUNS.some(run => run.includes(folded))
   );
 }
