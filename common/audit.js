@@ -27,3 +27,5 @@ export const AUDIT_ACTIONS = {
   goal_deleted: 'Goal deleted',
   export_requested: 'Export requested',
 };
+
+export const topicOf = action => action.split('_')[0];

@@ -158,6 +158,7 @@ export const AUDIT = {
   commandLine: 'from the command line',
   older: 'Show older entries',
   none: 'none',
+  retry: 'retry',
   details: {
     repCode: 'Rep code',
     managedRepCodes: 'Managed reps',

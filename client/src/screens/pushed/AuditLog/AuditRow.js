@@ -1,4 +1,4 @@
-import {AUDIT_ACTIONS} from '../../../../../common/audit.js';
+import {AUDIT_ACTIONS, topicOf} from '../../../../../common/audit.js';
 import {ListRow, Text} from '../../../components';
 import {AUDIT} from '../../../constants/strings/accounts';
 import {useFormat} from '../../../hooks/useFormat';
@@ -43,7 +43,7 @@ export function AuditRow({entry, divider}) {
   );
   return (
     <ListRow
-      {...(MARKS[action] ?? MARKS[action.split('_')[0]])}
+      {...(MARKS[action] ?? MARKS[topicOf(action)])}
       title={AUDIT_ACTIONS[action] ?? action}
       divider={divider}
       trailing={isWide && when}>

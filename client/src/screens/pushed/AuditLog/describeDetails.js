@@ -1,3 +1,4 @@
+import {topicOf} from '../../../../../common/audit.js';
 import {ROLES} from '../../../../../common/roles.js';
 import {AUDIT} from '../../../constants/strings/accounts';
 
@@ -31,11 +32,18 @@ function goalDetails({before, after}) {
   );
 }
 
+// An export's filters stand beside its other details, one for each dimension.
+const exportDetails = ({filters, isRetry, ...details}) => ({
+  ...details,
+  ...filters,
+  attempt: isRetry ? AUDIT.retry : null,
+});
+
+const FLATTENERS = {goal: goalDetails, export: exportDetails};
+
 // An entry's details on one line. A value of {from, to} is a change.
 export function describeDetails({action, details}, format) {
-  return Object.entries(
-    action.startsWith('goal_') ? goalDetails(details) : details,
-  )
+  return Object.entries(FLATTENERS[topicOf(action)]?.(details) ?? details)
     .filter(([, value]) => !isBlank(value))
     .map(([name, value]) => {
       const values = value.to === undefined ? [value] : [value.from, value.to];

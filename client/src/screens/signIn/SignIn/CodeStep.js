@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useMutation} from '@tanstack/react-query';
 import {BackHandler, Platform, StyleSheet} from 'react-native';
 import {
@@ -39,6 +39,7 @@ export function CodeStep({challengeId, email, onBack}) {
   const [code, setCode] = useState('');
   const [notice, setNotice] = useState(null);
   const {seconds, restart} = useStopwatch();
+  const boxes = useRef(null);
   useAndroidBack(onBack);
 
   const reporting = {
@@ -76,6 +77,7 @@ export function CodeStep({challengeId, email, onBack}) {
     mutationFn: () => postOnline(ENDPOINTS.resend, {challengeId}),
     onSuccess() {
       restart();
+      boxes.current?.focus();
       setCode('');
       setNotice({tone: 'positive', message: CODE.resent});
     },
@@ -103,6 +105,7 @@ export function CodeStep({challengeId, email, onBack}) {
         </>
       }>
       <CodeBoxes
+        ref={boxes}
         value={code}
         invalid={shown?.tone === 'negative' && code === ''}
         onSubmitEditing={() => submit(code)}
