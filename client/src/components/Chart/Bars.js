@@ -5,16 +5,16 @@ import {shareOf} from './scale';
 const GAP = 2;
 const LEAST_PERCENT = 0.4;
 
-// Level bars, one under another, each {from = 0, to, color, thickness}.
+// Level bars, one under another, each {to, color, thickness}.
 export function Bars({bars, span}) {
   const {chart} = useColors();
   const topOf = index =>
     bars.slice(0, index).reduce((top, bar) => top + bar.thickness + GAP, 0);
-  const percentOf = value => Math.max(0, shareOf(value, span) * 100);
+  const percentOf = value => shareOf(value, span) * 100;
   return (
     <Svg aria-hidden width="100%" height={topOf(bars.length) - GAP}>
-      {bars.map(({from = 0, to, color, thickness}, index) => {
-        const ends = [percentOf(from), percentOf(to ?? from)];
+      {bars.map(({to, color, thickness}, index) => {
+        const ends = [percentOf(0), percentOf(to ?? 0)];
         const length = Math.abs(ends[1] - ends[0]);
         return (
           length > 0 && (

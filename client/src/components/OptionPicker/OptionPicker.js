@@ -6,6 +6,7 @@ import {MAX_FILTER_KEYS} from '../../../../common/limits.js';
 import {STRINGS} from '../../constants/strings/shared';
 import {SPACE} from '../../constants/theme';
 import {useDebounced} from '../../hooks/useDebounced';
+import {useLayout} from '../../hooks/useLayout';
 import {useOptions} from '../../hooks/useOptions';
 import {Button} from '../Button/Button';
 import {ChoiceRow} from '../ChoiceRow/ChoiceRow';
@@ -27,6 +28,7 @@ export function OptionPicker({
   onChange,
   onClose,
 }) {
+  const {isWide} = useLayout();
   const [keys, setKeys] = useState(value);
   const [search, setSearch] = useState('');
   const query = useOptions(dimension, useDebounced(search.trim()));
@@ -92,6 +94,7 @@ export function OptionPicker({
       <View style={styles.inset}>
         <SearchBox
           label={STRINGS.searchIn(GROUPINGS[dimension].plural)}
+          autoFocus={isWide}
           value={search}
           onChangeText={setSearch}
         />

@@ -4,7 +4,9 @@ import {useLayout, useMeasuredWidth} from '../../hooks/useLayout';
 import {ems} from '../../utils/textWidth';
 import {Text} from './Text';
 
-// A figure on one line, shrunk to fit. Where it would fall below caption size,
+const LEAST_SHARE = 0.65;
+
+// A figure on one line, shrunk to fit. Where it would become too small,
 // `short` stands in for it.
 export function FitText({
   children,
@@ -17,8 +19,8 @@ export function FitText({
   const {fontScale} = useLayout();
   const sizeFor = text =>
     width ? Math.min(size, Math.floor(width / fontScale / ems(text))) : size;
-  const text =
-    short && sizeFor(children) < TYPE.caption.fontSize ? short : children;
+  const leastSize = Math.max(TYPE.caption.fontSize, size * LEAST_SHARE);
+  const text = short && sizeFor(children) < leastSize ? short : children;
   return (
     <View onLayout={onLayout}>
       <Text

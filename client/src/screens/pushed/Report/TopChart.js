@@ -20,7 +20,7 @@ export const TopChart = memo(function Chart({report, rows, drill}) {
     return (
       <RankedBar
         key={rowKey(row)}
-        title={`${index + 1}. ${title}`}
+        title={`${index + 1}.\u00a0${title}`}
         detail={detail}
         value={format.figure(report.metric, row.current)}
         row={row}

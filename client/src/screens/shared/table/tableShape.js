@@ -4,7 +4,9 @@ import {useLayout} from '../../../hooks/useLayout';
 import {themedStyles} from '../../../hooks/useTheme';
 import {ems} from '../../../utils/textWidth';
 
-const LEAST_ROOM_FOR_ONE_LINE = 750;
+const LEAST_NAME = 200;
+const LEAST_CELL = 116;
+const BADGE = 108;
 const PAGE_AND_CARD_MARGINS = 2 * SPACE.lg + 2 * SPACE.md;
 const CELL_SIZES = [14, 13, 12];
 
@@ -17,12 +19,18 @@ export function useTableShape(longestAmount, share = 1) {
   const {textRoom, fontScale} = useLayout();
   return useMemo(() => {
     const room = textRoom * share;
-    if (room >= LEAST_ROOM_FOR_ONE_LINE) {
+    // With a currency and padding.
+    const lineCell = Math.max(
+      LEAST_CELL,
+      ems(`${longestAmount} USD`) * CELL_SIZES[0] + SPACE.lg,
+    );
+    const beside = 3 * lineCell + BADGE + SIZE.touch + PAGE_AND_CARD_MARGINS;
+    if (room - beside >= LEAST_NAME) {
       return {
         layout: 'line',
         moneyStyle: 'money',
-        cell: {width: 148 * fontScale},
-        badge: {width: 108 * fontScale},
+        cell: {width: lineCell * fontScale},
+        badge: {width: BADGE * fontScale},
       };
     }
     const cellRoom = (room - PAGE_AND_CARD_MARGINS / fontScale) / 3;
