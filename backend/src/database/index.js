@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {can} from '../../../common/roles.js';
 import {openEmbeddedDriver} from './embedded/index.js';
-import {migrate} from './migrate.js';
+import {migrateToLatest} from './migrate.js';
 import {openServerDriver} from './server.js';
 
 // Every statement of a read sees the same moment: before an import, or after it.
@@ -59,7 +59,7 @@ export async function openDatabase({databaseUrl, dataDir}, options = {}) {
     close: () => driver.close(),
   };
   try {
-    await db.asOwner(migrate);
+    await migrateToLatest(db);
   } catch (error) {
     await db.close();
     throw error;

@@ -7,6 +7,7 @@ export const VERSION_TABLE = 'schema_version';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations/', import.meta.url));
 const INSUFFICIENT_PRIVILEGE = '42501';
+const UNKNOWN_ROLE = '22023';
 
 const migrator = tx =>
   new Postgrator({
@@ -49,3 +50,13 @@ export async function migrate(tx, format = 'max') {
   await refuseNewerFormat(tx, 'This database', stored);
   await migrator(tx).migrate(String(format)).catch(explainRefusal);
 }
+
+// Roles belong to the whole cluster. A migration that loses the race with
+// another database's to create them cannot see them, but the next one can.
+export const migrateToLatest = db =>
+  db.asOwner(migrate).catch(error => {
+    if (error.code !== UNKNOWN_ROLE) {
+      throw error;
+    }
+    return db.asOwner(migrate);
+  });
