@@ -22,7 +22,7 @@ beforeAll(async () => {
       sale('R1', '2027-01-04', 10, {
         invoice_number: 'NEW-1',
         customer_id: 'Harbour Deli',
-        sku: `Tea ${index + 1}`,
+        sku: `Tea ${100 + index}`,
       }),
     ),
   ]);
@@ -79,24 +79,21 @@ test('a rep checks a figure’s lines, pages through placements and opens one', 
 
   await tap(/^Placements/);
   await see('120 placements');
-  const last = page.getByText('Tea 99', {exact: true});
+  const last = page.getByText('Tea 219', {exact: true});
   await page.mouse.move(200, 400);
-  while (
-    (await page.getByText('Tea 120', {exact: true}).count()) *
-      (await last.count()) ===
-    0
-  ) {
-    await page.mouse.wheel(0, 600);
-    await page.waitForTimeout(100);
+  for (let turn = 0; turn < 200 && (await last.count()) === 0; turn += 1) {
+    await page.mouse.wheel(0, 1500);
+    await page.waitForTimeout(150);
   }
+  expect(await last.count()).toBe(1);
 
-  await page.getByLabel('Search customers or items').fill('tea 77');
+  await page.getByLabel('Search customers or items').fill('tea 177');
   await page.getByRole('radio', {name: 'By item'}).click();
-  await page.getByRole('heading', {name: 'Tea 77'}).waitFor();
+  await page.getByRole('heading', {name: 'Tea 177'}).waitFor();
   await see('No purchase since Jan 4, 2026');
   await tap(/^Harbour Deli/);
-  await page.getByRole('heading', {name: /NEW-1/}).waitFor();
-  expect(page.url()).toMatch(/invoices?\//);
+  await page.waitForURL(/\/invoices\//);
+  await see(/ NEW-1$/);
   await page.close();
 });
 

@@ -46,19 +46,17 @@ export const findPlacements = (
   {groupBy, groupIds, offset, limit},
 ) =>
   tx.rows(
-    `select page.day as "firstInvoiceDate", invoice_id::text as "invoiceId",
+    `select day as "firstInvoiceDate", invoice_id::text as "invoiceId",
        (select number from invoices where id = invoice_id) as "invoiceNumber",
        customers.code as "customerId",
        coalesce(customers.name, customers.code) as "customerName",
        items.code as "itemId", coalesce(items.name, items.code) as description
-     from (
-       select *, array_position($6, ${groupBy}_id) as place from placements
-       where ${SELECTED} and ${groupBy}_id = any ($6::int[])
-       order by place, day desc, customer_id, item_id
-       offset $7 limit $8
-     ) page
-     join customers on customers.id = page.customer_id
-     join items on items.id = page.item_id
-     order by place, day desc, page.customer_id, page.item_id`,
+     from placements
+     join customers on customers.id = customer_id
+     join items on items.id = item_id
+     where ${SELECTED} and ${groupBy}_id = any ($6::int[])
+     order by array_position($6, ${groupBy}_id), day desc,
+       "customerName", description, customer_id, item_id
+     offset $7 limit $8`,
     [...valuesOf(selection), groupIds, offset, limit],
   );

@@ -75,7 +75,7 @@ describe('the goal editor', () => {
   test('shows each rep’s own goal as the rep is changed', async () => {
     await open(ROUTES.goalEditor, [goalOf('R1', 50000), goalOf('R2', 70000)]);
     await screen.findByDisplayValue('500.00');
-    await press(/Sample Rep 1/);
+    await press(/^\$500.00$/);
     await press(/Sample Rep 2/);
     expect(await screen.findByDisplayValue('700.00')).toBeOnTheScreen();
   });

@@ -37,6 +37,7 @@ export const TEAM_STRINGS = {
   repsNote: 'reps',
   placementsNote: (count, target) => `${count} of ${target} where targeted`,
   provisionalNote: 'Some are provisional',
+  newItemsNote: 'items new to a customer',
   targetNote: 'against the target',
   linesOf: subject => `invoice lines of ${subject}`,
   withoutRep: amount => `The total includes ${amount} invoiced without a rep.`,

@@ -6,6 +6,7 @@ import {SalesStat, Stat} from '../../../components/Team/Stat';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {fillsColumn} from '../../shared/Columns';
 import {CumulativeChart, SeriesLine} from './CumulativeChart';
 
 // Until then, the days so far would be a speck on the whole quarter's axes.
@@ -37,6 +38,7 @@ export function CumulativeCard({rep: {days, clock, repCode}}) {
   return (
     <Card
       icon="chart-line"
+      style={fillsColumn}
       title={TEAM_STRINGS.cumulative}
       caption={TEAM_STRINGS.through(format.day(day.date))}>
       {isRunning && (

@@ -7,6 +7,7 @@ import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
 import {themedStyles} from '../../../hooks/useTheme';
+import {fillsColumn} from '../../shared/Columns';
 
 function Month({month, repCode}) {
   const styles = useStyles();
@@ -64,13 +65,12 @@ function Month({month, repCode}) {
 }
 
 export function MonthsCard({rep}) {
-  const styles = useStyles();
   return (
     <Card
       flush
       icon="calendar-month"
       title={TEAM_STRINGS.months}
-      style={styles.card}>
+      style={fillsColumn}>
       {rep.months.map(month => (
         <Month key={month.month} month={month} repCode={rep.repCode} />
       ))}
@@ -79,7 +79,6 @@ export function MonthsCard({rep}) {
 }
 
 const useStyles = themedStyles(colors => ({
-  card: {flexGrow: 1},
   month: {
     flexGrow: 1,
     justifyContent: 'center',

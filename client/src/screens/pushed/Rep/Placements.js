@@ -16,12 +16,12 @@ import {
   Text,
   shownData,
 } from '../../../components';
-import {Columns} from '../../../components/Team/Columns';
 import {STRINGS} from '../../../constants/strings/shared';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTeamLinks} from '../../../hooks/useTeamLinks';
+import {Columns} from '../../shared/Columns';
 
 const GROUPINGS = PLACEMENT_GROUPINGS.map(value => ({
   value,

@@ -7,12 +7,12 @@ import {
   Stack,
   shownData,
 } from '../../../components';
-import {Columns} from '../../../components/Team/Columns';
 import {LatestQuarterBanner} from '../../../components/Team/LatestQuarterBanner';
 import {QuarterPicker} from '../../../components/Team/QuarterPicker';
 import {useDebounced} from '../../../hooks/useDebounced';
 import {useQuarter} from '../../../hooks/useQuarter';
 import {usePlacements, useRepQuarter} from '../../../hooks/useTeam';
+import {Columns} from '../../shared/Columns';
 import {CumulativeCard} from './CumulativeCard';
 import {MonthsCard} from './MonthsCard';
 import {PlacementsHeading, placementsList} from './Placements';
@@ -53,9 +53,7 @@ export function RepPage({repCode, isOwn}) {
               <RepHeadline rep={rep} onShowPlacements={showPlacements} />
               <RepGoalCard rep={rep} />
               <Columns>
-                <Stack>
-                  <CumulativeCard key={quarter} rep={rep} />
-                </Stack>
+                <CumulativeCard key={quarter} rep={rep} />
                 <MonthsCard rep={rep} />
               </Columns>
               <QuartersCard rep={rep} onChoose={setQuarter} />

@@ -36,7 +36,9 @@ export function RepHeadline({rep, onShowPlacements}) {
         accent="teal"
         label={TEAM_STRINGS.placements}
         value={againstTarget(format, rep.placements, target)}
-        note={target !== null && TEAM_STRINGS.targetNote}
+        note={
+          target === null ? TEAM_STRINGS.newItemsNote : TEAM_STRINGS.targetNote
+        }
         onPress={onShowPlacements}
       />
     </Figures>

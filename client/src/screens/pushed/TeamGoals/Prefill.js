@@ -10,11 +10,11 @@ import {
   FormField,
   Segmented,
 } from '../../../components';
-import {Columns} from '../../../components/Team/Columns';
 import {GOAL_STRINGS} from '../../../constants/strings/team';
 import {SIZE} from '../../../constants/theme';
 import {useGoalSuggestions} from '../../../hooks/useGoals';
 import {prefillForm} from '../../../utils/goalForms';
+import {Columns} from '../../shared/Columns';
 
 const BASES = GOAL_BASES.map(value => ({
   value,

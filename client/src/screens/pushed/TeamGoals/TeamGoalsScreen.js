@@ -12,7 +12,6 @@ import {
   useConfirm,
   useLeaveGuard,
 } from '../../../components';
-import {Columns} from '../../../components/Team/Columns';
 import {QuarterPicker} from '../../../components/Team/QuarterPicker';
 import {ROUTES} from '../../../constants/routes';
 import {STRINGS} from '../../../constants/strings/shared';
@@ -22,6 +21,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useGoalPlan} from '../../../hooks/useGoals';
 import {useQuarter} from '../../../hooks/useQuarter';
 import {typedTarget} from '../../../utils/goalForms';
+import {Columns, fillsColumn} from '../../shared/Columns';
 import {Prefill} from './Prefill';
 import {RepTargets} from './RepTargets';
 import {useTeamGoalsForm} from './useTeamGoalsForm';
@@ -33,7 +33,7 @@ function TypedTotal({control}) {
     .map(row => typedTarget(row.netSalesTarget))
     .filter(Boolean);
   return (
-    <Row spread wrap style={styles.total}>
+    <Row spread wrap style={[fillsColumn, styles.total]}>
       <Text color="muted">
         {GOAL_STRINGS.total(amounts.length, rows.length)}
       </Text>
@@ -122,5 +122,5 @@ export function TeamGoalsScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  total: {flexGrow: 1, alignContent: 'center', marginRight: SPACE.xs},
+  total: {alignContent: 'center', marginRight: SPACE.xs},
 });

@@ -26,13 +26,12 @@ function placementsNote(format, {total, placementsProvisional}) {
   if (placementsProvisional) {
     return TEAM_STRINGS.provisionalNote;
   }
-  return (
-    total.placementsTarget !== null &&
-    TEAM_STRINGS.placementsNote(
-      format.number(total.placementsWithTarget),
-      format.number(total.placementsTarget),
-    )
-  );
+  return total.placementsTarget === null
+    ? TEAM_STRINGS.newItemsNote
+    : TEAM_STRINGS.placementsNote(
+        format.number(total.placementsWithTarget),
+        format.number(total.placementsTarget),
+      );
 }
 
 export function TeamSummary({team}) {
