@@ -22,7 +22,9 @@ export async function listAudit(tx, {topic = null, q = '', cursor = null}) {
      from audit_log left join users on users.id = actor_id
      where ($1::bigint is null or audit_log.id < $1)
        and ($2::text is null or starts_with(action, $2 || '_'))
-       and strpos(lower(concat_ws(' ', subject, name, email)), lower($3)) > 0
+       and ($3 = '' or strpos(lower(subject), lower($3)) > 0 or actor_id in (
+         select id from users
+         where strpos(lower(name || ' ' || email), lower($3)) > 0))
      order by audit_log.id desc limit ${PAGE_ENTRIES + 1}`,
     [cursor, topic, q],
   );

@@ -90,6 +90,11 @@ test("the log tells an account's life, with who did what", async () => {
   expect(life[10].details).toEqual({role: {from: 'analyst', to: 'manager'}});
 });
 
+test('a search finds what a person did to others', async () => {
+  const found = (await entries({q: admin.user.name})).entries;
+  expect(found.map(({subject}) => subject)).toEqual(Array(6).fill(EMAIL));
+});
+
 test("no secret is in any table or in the server's log", async () => {
   const {db} = office.context;
   const tables = await db.ownerRows(

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Share} from 'react-native';
 import {ROUTES} from '../../src/constants/routes';
 import {SAMPLE_USERS} from '../../src/services/api/standIn/index.js';
@@ -63,7 +63,8 @@ test('a rep with no manager is assigned one, who keeps their other reps', async 
   await press('Review');
   expect(screen.queryByText('Issue account')).toBeNull();
   await press('Assign manager for Sample Rep 2');
-  await press(/^Sample manager\s*Sees/);
+  // The list behind the sheet has the second one.
+  fireEvent.press(screen.getAllByText('Sample manager')[0]);
   await screen.findByText('Sample manager now manages Sample Rep 2');
   expect(bodiesOf(requests, 'PATCH /admin/users/2')).toEqual([
     {managedRepCodes: ['R1', 'R2']},

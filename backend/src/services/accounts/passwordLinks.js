@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {addHours, subMinutes} from 'date-fns';
 import {UserError} from '../../errors.js';
 import {recordAudit} from '../../models/audit.js';
@@ -8,6 +9,7 @@ import {hashOf, newSecret} from './secrets.js';
 
 const INVITATION_HOURS = 72;
 const RESET_HOURS = 1;
+const REQUEST_ANSWER_MS = 300;
 
 // The secret is the address's fragment, which reaches no server or proxy log.
 export async function issueLink(tx, {settings, now}, {user, passwordHash}) {
@@ -47,13 +49,15 @@ export async function accountOfLink(tx, secret, at) {
   return account;
 }
 
-// Answers alike for every address, and so does not wait for the mail.
+// Answers alike, and after the same time, for every address. So it does not
+// wait for the mail.
 export async function requestLink(context, {email, address}) {
   if (!context.mailer.isConfigured) {
     throw mailFailure(
       `A link cannot be e-mailed: ${NO_MAIL_SERVICE}. Ask your administrator for one.`,
     );
   }
+  const evenTime = sleep(REQUEST_ANSWER_MS);
   const issued = await context.db.asOwner(async tx => {
     const at = context.now();
     const account = await accountByEmail(tx, email);
@@ -75,4 +79,5 @@ export async function requestLink(context, {email, address}) {
   if (issued) {
     problemMailingLink(context, issued.user, issued.link);
   }
+  await evenTime;
 }
