@@ -77,7 +77,7 @@ function sortValues(rows, {sort, groupBy}) {
     return rows.map(row => [row.keys[groupBy.indexOf('month')], row.current]);
   }
   const {column} = parseSort(sort);
-  return rows.map(row => (column === 'label' ? row.labels[0] : row[column]));
+  return pluck(rows, column === 'label' ? 'labels' : column);
 }
 
 async function reportsAgree(twins, question) {
