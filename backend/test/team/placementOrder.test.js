@@ -8,7 +8,7 @@ import {allPlacements, withTeam} from './support.js';
 
 const REPS = ['R1', 'R2'];
 const IMPORTS = 4;
-const RUNS = Number(process.env.PROPERTY_HISTORIES ?? 12);
+const RUNS = Number(process.env.PROPERTY_HISTORIES ?? 20);
 
 const team = withTeam(REPS);
 
