@@ -54,8 +54,9 @@ test('an admin answers what is unclear, checks the preview and imports', async (
   await expectAccessible(page);
   await press(page, 'Day first', 'radio');
 
-  await page.getByText('$12,345,600.00').waitFor();
+  await page.getByText('Net total to import: $12,345,600.00').waitFor();
   await screenshot(page, 'imports-preview');
+
   await expectAccessible(page);
   expect(await netSales(http)).toBe(0);
 
@@ -84,7 +85,7 @@ test('bad rows are listed, and removing invoices needs a second yes', async () =
   await expectAccessible(page);
 
   await choose(page, 'march.csv', `${header}\n1,2026-03-01,10\n2,2026-03-31,5`);
-  await page.getByText('$15.00').waitFor();
+  await page.getByText('Net total to import: $15.00').waitFor();
   await press(page, /^Replace a period/);
   await press(page, 'Apply');
   await page.getByText('Net sales removed').waitFor();

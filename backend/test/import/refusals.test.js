@@ -187,7 +187,7 @@ test.each([
     () => csv(HEADER, `"${'x'.repeat(2e6)}`),
   ],
   [
-    'Part of the file is not UTF-8',
+    'Part of the file is not utf-8',
     () =>
       Buffer.concat([
         Buffer.from(`\ufeff${csv(HEADER, GOOD)}`),

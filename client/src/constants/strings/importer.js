@@ -8,6 +8,8 @@ export const IMPORTS = {
   chooseOther: 'Choose another file',
   preview: 'Preview. Nothing has changed yet.',
   checking: 'Checking the file…',
+  ready: total => `Net total to import: ${total}`,
+  notReady: 'See the message at the top of the page.',
   noAnswer:
     'No answer came from the server. If you have edited the file, choose it again. If you had confirmed, look under Past imports: the import may have finished.',
   confirm: 'Import',

@@ -22,7 +22,7 @@ export function ImportDraft({
       <Card
         icon="file-table-outline"
         title={file.name}
-        caption={summary || error ? IMPORTS.preview : IMPORTS.checking}>
+        caption={IMPORTS.preview}>
         {error && (
           <Refusal
             error={error}

@@ -4,18 +4,16 @@ import {
   Button,
   Card,
   Page,
-  Row,
-  Stack,
   Text,
   showToast,
   useConfirm,
   useLeaveGuard,
 } from '../../../components';
 import {IMPORTS} from '../../../constants/strings/importer';
-import {STRINGS} from '../../../constants/strings/shared';
 import {useFormat} from '../../../hooks/useFormat';
 import {useImport, useImportPreview} from '../../../hooks/useImports';
 import {pickFile} from '../../../services/filePicker';
+import {ImportActions} from './ImportActions';
 import {ImportDraft} from './ImportDraft';
 import {PastImports} from './PastImports';
 
@@ -72,22 +70,7 @@ export function ImportsScreen() {
   }
 
   const actions = draft && (
-    <Row gap="md">
-      <Button
-        title={STRINGS.cancel}
-        variant="secondary"
-        disabled={importing.isPending}
-        onPress={preview.reset}
-      />
-      <Stack grow>
-        <Button
-          title={IMPORTS.confirm}
-          disabled={!preview.data}
-          loading={importing.isPending}
-          onPress={run}
-        />
-      </Stack>
-    </Row>
+    <ImportActions preview={preview} importing={importing} onConfirm={run} />
   );
 
   return (
