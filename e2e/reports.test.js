@@ -39,12 +39,12 @@ beforeAll(async () => {
 });
 afterAll(() => app.close());
 
-async function scrollUntil(page, locator) {
-  await page.mouse.move(200, 500);
-  for (let turn = 0; turn < 300 && !(await locator.isVisible()); turn += 1) {
-    await page.mouse.wheel(0, 400);
-    await page.waitForTimeout(100);
+// A long list draws more rows only as its last drawn one comes into view.
+async function scrollUntil(target, rows) {
+  while ((await target.count()) === 0) {
+    await rows.last().evaluate(row => row.scrollIntoView({block: 'end'}));
   }
+  await target.evaluate(row => row.scrollIntoView({block: 'center'}));
 }
 
 test.each([
@@ -101,7 +101,10 @@ test('each screen survives a reload, and Back retraces the way', async () => {
   await press(page, 'New report');
   await press(page, 'Period: Year to date');
   await choose(page, 'Last month');
+  await button(page, 'Harbour Deli, Current: $1,000.00').waitFor();
   await press(page, 'Sort by Customer');
+  const firstRow = button(page, /^Explore /).nth(1);
+  await firstRow.and(button(page, 'Explore Corner Market')).waitFor();
   await press(page, 'Harbour Deli, Last year: $800.00');
   await seen(page, '1 invoice line');
 
@@ -179,8 +182,7 @@ test('a long report keeps its header in view, and its place after going back', a
   const {page} = await app.signInAs(ANALYST, {path: YEAR_2023});
   await seen(page, 'Sample shop 000');
   const cell = button(page, 'Sample shop 060, Current: 940.00');
-  await scrollUntil(page, cell);
-  await cell.scrollIntoViewIfNeeded();
+  await scrollUntil(cell, button(page, /^Explore Sample shop/));
   const {y} = await cell.boundingBox();
   expect(
     (await button(page, 'Sort by Customer').boundingBox()).y,
@@ -198,7 +200,7 @@ test("a picker's list scrolls to its far options", async () => {
   await press(page, 'Filters');
   await press(page, /^Customers/);
   const option = page.getByRole('checkbox', {name: 'Sample shop 090'});
-  await scrollUntil(page, option);
+  await scrollUntil(option, page.getByRole('checkbox'));
   await option.click();
   await press(page, 'Done');
   await press(page, 'Apply');
