@@ -6,6 +6,7 @@ import {lastYearPeriod} from '../../../common/periods.js';
 import {codeAxis, monthAxis} from './summing/axes.js';
 import {firstGroups} from './summing/ranking.js';
 import {selectLines} from './summing/selection.js';
+import {recordAt} from './summing/slices.js';
 import {sumByGroup} from './summing/sums.js';
 import {countLines, totalOf} from './summing/totals.js';
 
@@ -81,8 +82,10 @@ export async function dailyTotals(tx, {metric, from, to, filters}) {
     groupings: [],
   });
   const sums = new Map();
-  for (const {block, costs, records, start, end} of slices) {
-    for (const record of records.subarray(start, end)) {
+  for (const slice of slices) {
+    const {block, costs} = slice;
+    for (let at = 0; at < slice.length; at += 1) {
+      const record = recordAt(slice, at);
       const date = dateOfRecord(block, record);
       const [amount, cost] = sums.get(date) ?? [0, 0];
       sums.set(date, [

@@ -2,9 +2,7 @@ import {foldCode} from '../../../../common/codes.js';
 import {seesRep} from '../../../../common/roles.js';
 import {forbidden} from '../../errors.js';
 import {codeAxis} from './axes.js';
-import {scratchOf} from './scratch.js';
-
-const keptScratch = scratchOf(Int32Array);
+import {narrowSlice} from './slices.js';
 
 export const activeFilters = filters =>
   Object.entries(filters ?? {}).filter(([, codes]) => codes.length > 0);
@@ -35,39 +33,12 @@ function toCondition([name, codes], directories) {
   return {column, isWantedId};
 }
 
-function keepWanted({records, start, end}, ids, isWantedId) {
-  const kept = keptScratch(end - start);
-  let count = 0;
-  for (let at = start; at < end; at += 1) {
-    if (isWantedId[ids[records[at]]] === 1) {
-      kept[count] = records[at];
-      count += 1;
-    }
-  }
-  return count > 0 ? kept.slice(0, count) : null;
-}
-
-function narrow(slices, {keepsSlice, column, isWantedId}) {
-  if (keepsSlice) {
-    return slices.filter(keepsSlice);
-  }
-  const narrowed = [];
-  for (const slice of slices) {
-    const {block, costs, side} = slice;
-    const records = keepWanted(slice, block.columns[column], isWantedId);
-    if (records) {
-      narrowed.push({
-        block,
-        costs,
-        side,
-        records,
-        start: 0,
-        end: records.length,
-      });
-    }
-  }
-  return narrowed;
-}
+const narrow = (slices, {keepsSlice, column, isWantedId}) =>
+  keepsSlice
+    ? slices.filter(keepsSlice)
+    : slices
+        .map(slice => narrowSlice(slice, column, isWantedId))
+        .filter(Boolean);
 
 export const applyFilters = (slices, filters, directories) =>
   activeFilters(filters)

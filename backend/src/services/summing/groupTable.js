@@ -9,6 +9,32 @@ const keyScratch = scratchOf(Float64Array);
 
 const powerOfTwoFrom = number => 2 ** Math.ceil(Math.log2(number));
 
+const keyPart = ({ids, indexOfId, stride}, at) => indexOfId[ids[at]] * stride;
+
+// The hot loops. They hold no branch or call, which would triple their time.
+// A new group is left as -1, and they say whether all were known.
+function lookUpOne(groups, table, sharedKey, {ids, indexOfId, stride}) {
+  let signs = 0;
+  for (let at = 0; at < ids.length; at += 1) {
+    const group = table[sharedKey + indexOfId[ids[at]] * stride] - 1;
+    groups[at] = group;
+    signs |= group;
+  }
+  return signs >= 0;
+}
+
+function lookUpTwo(groups, table, {ids, indexOfId, stride}, second) {
+  const {ids: secondIds, indexOfId: secondIndexOfId} = second;
+  let signs = 0;
+  for (let at = 0; at < ids.length; at += 1) {
+    const group =
+      table[indexOfId[ids[at]] * stride + secondIndexOfId[secondIds[at]]] - 1;
+    groups[at] = group;
+    signs |= group;
+  }
+  return signs >= 0;
+}
+
 // Numbers the keys that occur, from 0. While all possible keys fit, each has a
 // slot of its own, which needs no comparing; past that it is a hash table.
 export class GroupTable {
@@ -40,11 +66,26 @@ export class GroupTable {
     return this.count - 1;
   }
 
-  findGroups(keys, length, groups) {
-    const {table, isDirect} = this;
+  // Of a key's two axes, `parts` are those that vary by record, each as
+  // {ids, indexOfId, stride}. Any other is in `sharedKey`.
+  findGroups(groups, sharedKey, parts) {
+    const [first, second] = parts;
+    const {length} = first.ids;
+    if (!this.isDirect) {
+      groups.fill(-1, 0, length);
+    } else if (
+      second
+        ? lookUpTwo(groups, this.table, first, second)
+        : lookUpOne(groups, this.table, sharedKey, first)
+    ) {
+      return;
+    }
     for (let at = 0; at < length; at += 1) {
-      const known = isDirect ? table[keys[at] | 0] : 0;
-      groups[at] = known > 0 ? known - 1 : this.groupOf(keys[at]);
+      if (groups[at] < 0) {
+        groups[at] = this.groupOf(
+          sharedKey + keyPart(first, at) + (second ? keyPart(second, at) : 0),
+        );
+      }
     }
   }
 

@@ -1,4 +1,5 @@
 import {UserError} from '../../errors.js';
+import {recordAt} from './slices.js';
 
 // A place is where a line stands in the drill-down's order: newest day first,
 // then the later invoice, then the invoice's own order. A cursor is a place,
@@ -27,20 +28,17 @@ function fromCursor(cursor) {
 
 function placesOnDay(slices, day) {
   const places = [];
-  for (const {block, records, start, end} of slices) {
-    const {month, dayEnds, columns} = block;
-    let at = end - 1;
-    while (at >= start && records[at] >= dayEnds[day]) {
-      at -= 1;
-    }
-    for (; at >= start && records[at] >= dayEnds[day - 1]; at -= 1) {
-      const invoice = columns.invoice[records[at]];
-      places.push({
-        month,
-        day,
-        invoice,
-        position: columns.position[records[at]],
-      });
+  for (const slice of slices) {
+    const {month, dayEnds, columns} = slice.block;
+    for (let at = slice.length - 1; at >= 0; at -= 1) {
+      const record = recordAt(slice, at);
+      if (record < dayEnds[day - 1]) {
+        break;
+      }
+      if (record < dayEnds[day]) {
+        const invoice = columns.invoice[record];
+        places.push({month, day, invoice, position: columns.position[record]});
+      }
     }
   }
   return places;

@@ -1,28 +1,34 @@
 import {GroupTable} from './groupTable.js';
 import {scratchOf} from './scratch.js';
+import {valuesIn} from './slices.js';
 import {countRecords, totalOf} from './totals.js';
 
-// Each step is a short loop of its own over a slice. One loop that does them all
-// takes three times as long, as its reads wait for its scattered writes.
-
-const keyScratch = scratchOf(Float64Array);
 const groupScratch = scratchOf(Int32Array);
 const SIDE_SCRATCH = [0, 1].map(() => ({
   amounts: scratchOf(Float64Array),
   costs: scratchOf(Float64Array),
 }));
 
-function addToKeys(keys, {block, records, start, end}, axis) {
-  const {indexOfId, stride} = axis;
-  const ids = block.columns[axis.column];
-  for (let at = start; at < end; at += 1) {
-    keys[at - start] += indexOfId[ids[records[at]]] * stride;
+// Reads wait for the scattered writes before them. So groups are found in a loop
+// of their own, and four are read ahead here: each halves the time.
+function addToSums(sums, groups, values) {
+  let at = 0;
+  for (; at + 3 < values.length; at += 4) {
+    const groupA = groups[at];
+    const groupB = groups[at + 1];
+    const groupC = groups[at + 2];
+    const groupD = groups[at + 3];
+    const a = values[at];
+    const b = values[at + 1];
+    const c = values[at + 2];
+    const d = values[at + 3];
+    sums[groupA] += a;
+    sums[groupB] += b;
+    sums[groupC] += c;
+    sums[groupD] += d;
   }
-}
-
-function addToSums(sums, groups, {records, start, end}, values) {
-  for (let at = start; at < end; at += 1) {
-    sums[groups[at - start]] += values[records[at]];
+  for (; at < values.length; at += 1) {
+    sums[groups[at]] += values[at];
   }
 }
 
@@ -38,14 +44,17 @@ function addSlice(slice, {perSlice, perRecord}, table, sums) {
     sums.costs[group] += cost;
     return;
   }
-  const length = slice.end - slice.start;
-  const keys = keyScratch(length).fill(sharedKey, 0, length);
+  const {block, costs, length} = slice;
   const groups = groupScratch(length);
-  perRecord.forEach(axis => addToKeys(keys, slice, axis));
-  table.findGroups(keys, length, groups);
-  addToSums(sums.amounts, groups, slice, slice.block.amounts);
-  if (slice.costs) {
-    addToSums(sums.costs, groups, slice, slice.costs);
+  const parts = perRecord.map(({column, indexOfId, stride}) => ({
+    ids: valuesIn(slice, block.columns[column]),
+    indexOfId,
+    stride,
+  }));
+  table.findGroups(groups, sharedKey, parts);
+  addToSums(sums.amounts, groups, valuesIn(slice, block.amounts));
+  if (costs) {
+    addToSums(sums.costs, groups, valuesIn(slice, costs));
   }
 }
 
