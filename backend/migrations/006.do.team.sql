@@ -10,6 +10,14 @@ create table placements (
 
 create index on placements (rep_id, day);
 
+-- Kept in step with placements, so that Team need not count them.
+create table placement_counts (
+  quarter text collate "C" not null,
+  rep_id int not null,
+  count int not null,
+  primary key (quarter, rep_id)
+);
+
 -- A goal names its rep by folded code, which need not be imported yet.
 create table goals (
   id uuid primary key default gen_random_uuid(),
@@ -48,13 +56,20 @@ as $$
 $$;
 
 alter table placements enable row level security;
+alter table placement_counts enable row level security;
 alter table goals enable row level security;
 
 -- Analysts see every rep's sales, but no goals or placements.
+create function team_reps() returns int[]
+language sql stable parallel safe
+return case when rep_keys_as('rep', 'manager', 'admin') is not null
+  then visible_reps() end;
+
 create policy in_scope on placements for select
-  using (rep_id = any ((
-    select visible_reps() where rep_keys_as('rep', 'manager', 'admin') is not null
-  )::int[]));
+  using (rep_id = any ((select team_reps())::int[]));
+
+create policy in_scope on placement_counts for select
+  using (rep_id = any ((select team_reps())::int[]));
 
 create policy in_scope on goals for select
   using ((select rep_keys_as('admin')) is not null
@@ -65,7 +80,7 @@ create policy managed on goals for all to sales_staff
   with check (rep_key = any ((select rep_keys_as('manager'))::text[])
     and set_by = current_user_id());
 
-grant select on placements, goals to sales_rep, sales_staff;
+grant select on placements, placement_counts, goals to sales_rep, sales_staff;
 grant insert, update, delete on goals to sales_staff;
 
 -- The one part of the audit log that a manager may read: a managed rep's goals.

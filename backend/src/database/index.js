@@ -9,12 +9,14 @@ const beginning = ({readOnly}) =>
   `begin ${readOnly ? 'isolation level repeatable read read only' : ''};
    set local jit = off;`;
 
+const roleOf = user => (can(user, 'viewCost') ? 'sales_staff' : 'sales_rep');
+
 const restrictionTo = user =>
-  `set local role ${can(user, 'viewCost') ? 'sales_staff' : 'sales_rep'};
+  `set local role ${roleOf(user)};
    set local app.user_id = ${pg.escapeLiteral(user.id)};`;
 
 async function transact(driver, opening, user, work) {
-  const {release, ...connection} = await driver.connect();
+  const {release, ...connection} = await driver.connect(user && roleOf(user));
   const {query, exec} = connection;
   const rows = async (sql, params) => (await query(sql, params)).rows;
   const one = async (sql, params) => (await rows(sql, params))[0] ?? null;
@@ -49,7 +51,7 @@ export async function openDatabase({databaseUrl, dataDir}, options = {}) {
       transact(driver, beginning({readOnly}), null, work),
     // One statement past the policies, without a transaction's round trips.
     async ownerRows(sql, params) {
-      const connection = await driver.connect();
+      const connection = await driver.connect('owner');
       try {
         return (await connection.query(sql, params)).rows;
       } finally {

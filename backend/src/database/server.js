@@ -16,14 +16,29 @@ const unreachable = error =>
     cause: error.errors?.[0] ?? error,
   });
 
-function connectionOver(client, lost) {
+// Planning a request's statement takes longer than running it, so its plan is
+// kept on the connection. A plan with policies is good for one role only.
+const statementNames = new Map();
+
+function statementName(role, sql) {
+  const key = role + sql;
+  if (!statementNames.has(key)) {
+    statementNames.set(key, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(key);
+}
+
+function connectionOver(client, lost, plansFor) {
   const explained = work =>
     work.catch(error => {
       const isLost = lost.has(client) || SERVER_GOING_AWAY.test(error.code);
       throw isLost ? unreachable(error) : error;
     });
   return {
-    query: (sql, params) => explained(client.query(sql, params)),
+    query(sql, values) {
+      const name = plansFor && statementName(plansFor, sql);
+      return explained(client.query({name, text: sql, values}));
+    },
     exec: sql => explained(client.query(sql)),
     copyIn: (target, chunks) =>
       explained(
@@ -71,11 +86,11 @@ export async function openServerDriver(connectionString) {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => lost.add(client)));
 
-  async function connect() {
+  async function connect(plansFor) {
     const client = await pool.connect().catch(error => {
       throw unreachable(error);
     });
-    return connectionOver(client, lost);
+    return connectionOver(client, lost, plansFor);
   }
   try {
     await checkServer(await connect());

@@ -1,12 +1,9 @@
 import {GROUPINGS} from '../../../common/groupings.js';
 
-export const countPlacementsByRep = (tx, {from, to}, repIds) =>
+export const countPlacementsByRep = (tx, quarter) =>
   tx.rows(
-    `select rep.id as "repId",
-       (select count(*) from placements
-        where rep_id = rep.id and day between $1 and $2) as count
-     from unnest($3::int[]) rep (id)`,
-    [from, to, repIds],
+    'select rep_id as "repId", count from placement_counts where quarter = $1',
+    [quarter],
   );
 
 export const countPlacementsByDay = (tx, {repId, from, to}) =>

@@ -61,5 +61,15 @@ export const derivePlacements = tx =>
     select customer_id, day, item_id, rep_id, invoice_id
     from placement_changes where is_due order by rep_id, day;
 
+    insert into placement_counts (quarter, rep_id, count)
+    select to_char(day, 'YYYY-"Q"Q'), rep_id, sum(change)
+    from (
+      select day, rep_id, count(is_due) - count(is_stored) as change
+      from placement_changes group by day, rep_id
+    ) by_day
+    group by 1, 2
+    on conflict (quarter, rep_id) do update
+      set count = placement_counts.count + excluded.count;
+
     drop table placement_changes;
     analyze placements`);

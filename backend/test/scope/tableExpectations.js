@@ -20,6 +20,7 @@ const invoiced = column => person =>
      where ${ofReps(person, 'invoices.rep_id')})`;
 
 const goalsOf = person => `rep_code = any (${repCodes(person)})`;
+const ofTeam = person => (person.role === 'analyst' ? 'false' : ofReps(person));
 const owned = ({id}) => `owner_id = '${id}'`;
 const nobody = () => 'false';
 
@@ -36,9 +37,8 @@ export const TABLES = {
   items: {reads: invoiced('item_id')},
   brands: {reads: invoiced('brand_id')},
   sales_status: {reads: () => 'true'},
-  placements: {
-    reads: person => (person.role === 'analyst' ? 'false' : ofReps(person)),
-  },
+  placements: {reads: ofTeam},
+  placement_counts: {reads: ofTeam},
   goals: {
     reads: person => (person.role === 'admin' ? 'true' : goalsOf(person)),
     writes: person => (person.role === 'manager' ? goalsOf(person) : 'false'),

@@ -13,8 +13,7 @@ export async function buildTeam(tx, {quarter, today}) {
   const status = await readSalesStatus(tx);
   const clock = quarterClock(quarter, {...status, today});
   const salesOf = await readSalesByRep(tx, quarter);
-  const repIds = [...roster.values()].map(rep => rep.id);
-  const counts = await countPlacementsByRep(tx, clock, repIds);
+  const counts = await countPlacementsByRep(tx, quarter);
   const placementsOf = new Map(counts.map(row => [row.repId, row.count]));
   const goalOf = byRepKey(goals);
   const reps = [...roster].map(([key, rep]) =>
@@ -23,7 +22,7 @@ export async function buildTeam(tx, {quarter, today}) {
       {
         netSales: salesOf(key),
         goal: goalOf.get(key) ?? null,
-        placements: placementsOf.get(rep.id),
+        placements: placementsOf.get(rep.id) ?? 0,
       },
       clock,
     ),
