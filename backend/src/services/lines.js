@@ -2,7 +2,7 @@ import {knownOrNull} from '../../../common/figures.js';
 import {PAGE_LINES} from '../../../common/limits.js';
 import {METRICS} from '../../../common/metrics.js';
 import {readLinesAt} from '../models/invoices.js';
-import {findPage} from './summing/paging.js';
+import {findPage, periodOfPage, placeOfCursor} from './summing/paging.js';
 import {selectLines} from './summing/selection.js';
 import {countLines, totalOf} from './summing/totals.js';
 
@@ -31,15 +31,14 @@ export function describeLine(line, directories) {
   };
 }
 
-export async function listLines(tx, query, {pageSize = PAGE_LINES} = {}) {
-  const {metric, from, to, filters, cursor} = query;
+async function readPage(tx, {metric, filters}, period, after, pageSize) {
   const {slices, directories} = await selectLines(tx, {
     metric,
-    periods: [{from, to}],
+    periods: [period],
     filters,
     groupings: ['customer', 'item'],
   });
-  const {places, nextCursor} = findPage(slices, cursor, pageSize);
+  const {places, nextCursor} = findPage(slices, after, pageSize);
   const lines = (await readLinesAt(tx, places)).map(line => {
     const customer = directories.customer.withId(line.customer);
     return {
@@ -52,6 +51,24 @@ export async function listLines(tx, query, {pageSize = PAGE_LINES} = {}) {
       ...describeLine(line, directories),
     };
   });
+  return {lines, nextCursor};
+}
+
+// The total comes from the report's own records, and only the page's months
+// are then read line by line.
+export async function listLines(tx, query, {pageSize = PAGE_LINES} = {}) {
+  const {metric, from, to, filters, cursor} = query;
+  const after = placeOfCursor(cursor);
+  const {slices} = await selectLines(tx, {
+    metric,
+    periods: [{from, to}],
+    filters,
+    groupings: [],
+  });
+  const period = periodOfPage(slices, query, after, pageSize);
+  const {lines, nextCursor} = period
+    ? await readPage(tx, query, period, after, pageSize)
+    : {lines: [], nextCursor: null};
   if (cursor) {
     return {lines, nextCursor};
   }

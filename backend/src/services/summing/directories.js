@@ -16,7 +16,11 @@ const memory = new LRUCache({
 // `index`, so sorting by label is sorting by index.
 function toDirectory(rows, {none}) {
   const entries = rows
-    .map(row => ({...row, label: row.id === 0 ? none : (row.name ?? row.code)}))
+    // Spelt out, as a spread would give each entry a hidden class of its own.
+    .map(({id, key, code, name, brand, unit}) => {
+      const label = id === 0 ? none : (name ?? code);
+      return {id, key, code, label, brand, unit};
+    })
     .sort(
       (a, b) =>
         compareLabels(a.label, b.label) || compareLabels(a.code, b.code),
