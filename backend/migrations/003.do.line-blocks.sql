@@ -9,7 +9,7 @@ create table line_blocks (
   rep_id int not null,
   records bytea not null,
   costs bytea not null,
-  unique (line_set, grain, month, rep_id) include (id)
+  unique (rep_id, line_set, grain, month) include (id)
 );
 
 -- Compressing would cost more time than the space is worth.

@@ -50,16 +50,19 @@ const VIEWPOINT_SQL = `(select version from sales_status)
 export const readViewpoint = async tx =>
   (await tx.one(`select ${VIEWPOINT_SQL} as viewpoint`)).viewpoint;
 
-// The policy decides which blocks a request sums. Naming `costs` makes the
-// database refuse a role without that privilege, even for blocks in memory.
-export const listBlocks = (tx, {lineSet, grain, months, withCosts}) =>
-  tx.one(
+// The policy decides which blocks a request sums. Naming `costs`, without the
+// work of reading it, makes the database refuse a role that lacks the privilege,
+// even for blocks in memory.
+export function listBlocks(tx, {lineSet, grain, months, withCosts}) {
+  const firstDays = months.map(month => `${month}-01`).sort();
+  return tx.one(
     `select ${VIEWPOINT_SQL} as viewpoint, coalesce(json_agg(id), '[]') as ids
      from line_blocks
-     where line_set = $1 and grain = $2 and month = any ($3::date[])
-       ${withCosts ? 'and costs is not null' : ''}`,
-    [lineSet, grain, months.map(month => `${month}-01`)],
+     where line_set = $1 and grain = $2 and month between $3 and $4
+       and month = any ($5::date[]) ${withCosts ? 'and (true or costs is null)' : ''}`,
+    [lineSet, grain, firstDays[0], firstDays.at(-1), firstDays],
   );
+}
 
 const readColumn = (tx, column, ids) =>
   tx.rows(

@@ -39,20 +39,29 @@ export function valuesIn({start, length, kept}, column) {
     : column.subarray(start, start + length);
 }
 
+function findWanted(found, ids, isWantedId) {
+  let count = 0;
+  for (let at = 0; at < ids.length; at += 1) {
+    if (isWantedId[ids[at]] === 1) {
+      found[count] = at;
+      count += 1;
+    }
+  }
+  return count;
+}
+
 // The records whose id in `column` is marked 1, or null when there are none.
 export function narrowSlice(slice, column, isWantedId) {
   const {block, costs, side, start} = slice;
+  const found = keptScratch(slice.length);
   const ids = valuesIn(slice, block.columns[column]);
-  const found = keptScratch(ids.length);
-  let length = 0;
-  for (let at = 0; at < ids.length; at += 1) {
-    if (isWantedId[ids[at]] === 1) {
-      found[length] = recordAt(slice, at);
-      length += 1;
-    }
-  }
+  const length = findWanted(found, ids, isWantedId);
   if (length === 0) {
     return null;
   }
-  return {block, costs, side, start, length, kept: found.slice(0, length)};
+  const kept = new Int32Array(length);
+  for (let at = 0; at < length; at += 1) {
+    kept[at] = recordAt(slice, found[at]);
+  }
+  return {block, costs, side, start, length, kept};
 }
