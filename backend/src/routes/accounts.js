@@ -1,9 +1,7 @@
 import * as admin from '../controllers/admin.js';
 import {showMe} from '../controllers/me.js';
 import * as signIn from '../controllers/signIn.js';
-
-const routesFor = (access, routes) =>
-  routes.map(([method, path, handle]) => ({method, path, access, handle}));
+import {routesFor} from './routesFor.js';
 
 export const accountRoutes = [
   ...routesFor('open', [

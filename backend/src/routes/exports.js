@@ -1,7 +1,8 @@
 import * as jobs from '../controllers/exports.js';
+import {routesFor} from './routesFor.js';
 
-export const exportRoutes = [
-  {method: 'post', path: '/exports', handle: jobs.postExport},
-  {method: 'get', path: '/exports/:id', handle: jobs.getExport},
-  {method: 'get', path: '/exports/:id/file', handle: jobs.getExportFile},
-].map(route => ({...route, access: 'viewSales'}));
+export const exportRoutes = routesFor('viewSales', [
+  ['post', '/exports', jobs.postExport],
+  ['get', '/exports/:id', jobs.getExport],
+  ['get', '/exports/:id/file', jobs.getExportFile],
+]);

@@ -1,8 +1,6 @@
-async function checkHealth(req, res) {
-  await req.context.db.ownerRows('select');
-  res.json({status: 'ok'});
-}
+import {checkHealth} from '../controllers/health.js';
+import {routesFor} from './routesFor.js';
 
-export const healthRoutes = [
-  {method: 'get', path: '/health', access: 'open', handle: checkHealth},
-];
+export const healthRoutes = routesFor('open', [
+  ['get', '/health', checkHealth],
+]);

@@ -1,6 +1,7 @@
-import {getImports, postImport} from '../controllers/imports.js';
+import * as imports from '../controllers/imports.js';
+import {routesFor} from './routesFor.js';
 
-export const importRoutes = [
-  {method: 'get', path: '/admin/imports', handle: getImports},
-  {method: 'post', path: '/admin/imports', handle: postImport},
-].map(route => ({...route, access: 'administer'}));
+export const importRoutes = routesFor('administer', [
+  ['get', '/admin/imports', imports.getImports],
+  ['post', '/admin/imports', imports.postImport],
+]);

@@ -6,7 +6,6 @@ import {reportRoutes} from './reports.js';
 import {savedViewRoutes} from './savedViews.js';
 import {teamRoutes} from './team.js';
 
-// Each is {method, path, access, handle}: see middleware/guard.js for `access`.
 export const ROUTES = [
   ...healthRoutes,
   ...accountRoutes,

@@ -1,14 +1,10 @@
 import * as reports from '../controllers/reports.js';
+import {routesFor} from './routesFor.js';
 
-export const reportRoutes = Object.entries({
-  '/reports': reports.getReport,
-  '/compare': reports.getComparison,
-  '/lines': reports.getLines,
-  '/invoices/:id': reports.getInvoice,
-  '/options': reports.getOptions,
-}).map(([path, handle]) => ({
-  method: 'get',
-  path,
-  access: 'viewSales',
-  handle,
-}));
+export const reportRoutes = routesFor('viewSales', [
+  ['get', '/reports', reports.getReport],
+  ['get', '/compare', reports.getComparison],
+  ['get', '/lines', reports.getLines],
+  ['get', '/invoices/:id', reports.getInvoice],
+  ['get', '/options', reports.getOptions],
+]);

@@ -1,8 +1,9 @@
 import * as views from '../controllers/savedViews.js';
+import {routesFor} from './routesFor.js';
 
-export const savedViewRoutes = [
-  {method: 'get', path: '/saved-views', handle: views.getViews},
-  {method: 'post', path: '/saved-views', handle: views.postView},
-  {method: 'put', path: '/saved-views/:id', handle: views.putView},
-  {method: 'delete', path: '/saved-views/:id', handle: views.dropView},
-].map(route => ({...route, access: 'viewSales'}));
+export const savedViewRoutes = routesFor('viewSales', [
+  ['get', '/saved-views', views.getViews],
+  ['post', '/saved-views', views.postView],
+  ['put', '/saved-views/:id', views.putView],
+  ['delete', '/saved-views/:id', views.dropView],
+]);

@@ -1,38 +1,20 @@
-import {
-  dropGoal,
-  getGoalHistory,
-  getGoalPlan,
-  getGoals,
-  postGoal,
-  putGoal,
-  putTeamGoals,
-} from '../controllers/goals.js';
-import {getPlacements, getRepQuarter, getTeam} from '../controllers/team.js';
+import * as goals from '../controllers/goals.js';
+import * as team from '../controllers/team.js';
+import {routesFor} from './routesFor.js';
 
 export const teamRoutes = [
-  {method: 'get', path: '/team', access: 'viewTeam', handle: getTeam},
-  {
-    method: 'get',
-    path: '/team/:repCode',
-    access: 'viewTeam',
-    handle: getRepQuarter,
-  },
-  {
-    method: 'get',
-    path: '/team/:repCode/placements',
-    access: 'viewTeam',
-    handle: getPlacements,
-  },
-  {method: 'get', path: '/goals', access: 'viewTeam', handle: getGoals},
-  {method: 'get', path: '/goals/plan', access: 'setGoals', handle: getGoalPlan},
-  {
-    method: 'get',
-    path: '/goals/history',
-    access: 'setGoals',
-    handle: getGoalHistory,
-  },
-  {method: 'post', path: '/goals', access: 'setGoals', handle: postGoal},
-  {method: 'put', path: '/goals', access: 'setGoals', handle: putTeamGoals},
-  {method: 'put', path: '/goals/:id', access: 'setGoals', handle: putGoal},
-  {method: 'delete', path: '/goals/:id', access: 'setGoals', handle: dropGoal},
+  ...routesFor('viewTeam', [
+    ['get', '/team', team.getTeam],
+    ['get', '/team/:repCode', team.getRepQuarter],
+    ['get', '/team/:repCode/placements', team.getPlacements],
+    ['get', '/goals', goals.getGoals],
+  ]),
+  ...routesFor('setGoals', [
+    ['get', '/goals/plan', goals.getGoalPlan],
+    ['get', '/goals/history', goals.getGoalHistory],
+    ['post', '/goals', goals.postGoal],
+    ['put', '/goals', goals.putTeamGoals],
+    ['put', '/goals/:id', goals.putGoal],
+    ['delete', '/goals/:id', goals.dropGoal],
+  ]),
 ];
