@@ -239,6 +239,13 @@ describe('names and brands', () => {
     expect(await labels()).toEqual(['tea', '(No brand)', 'C1']);
   });
 
+  test('do not come back once every invoice that gave them is voided', async () => {
+    await load([OLD]);
+    await load([{...OLD, status: 'void'}]);
+    await load([BLANK]);
+    expect(await labels()).toEqual(['tea', '(No brand)', 'C1']);
+  });
+
   test('outlive a correction that leaves them blank', async () => {
     await load([OLD]);
     await load([{...OLD, description: '', brand: '', customer_name: ''}]);

@@ -123,3 +123,22 @@ export async function refreshNames(tx) {
   }
   await refreshCustomerHomes(tx);
 }
+
+// What only removed invoices said must not come back with the next invoice.
+// Call it once the tables say who invoiced what. A rep stays on Team, by name.
+export async function forgetUninvoiced(tx) {
+  for (const dimension of ['customer', 'item']) {
+    const {table} = GROUPINGS[dimension];
+    const blanks = Object.entries(WORDED[dimension].says).map(
+      ([column, {shown}]) => `${column} = ${shown}`,
+    );
+    await tx.exec(`
+      with forgotten as (
+        delete from wordings
+        where dimension = '${dimension}' and subject_id in (
+          select id from ${table} where id <> 0 and rep_ids = '{}')
+        returning subject_id
+      )
+      update ${table} set ${blanks} where id in (select subject_id from forgotten)`);
+  }
+}

@@ -6,7 +6,11 @@ import {
   planChanges,
   storeInvoices,
 } from '../../models/import/invoices.js';
-import {noteOutgoingWordings, refreshNames} from '../../models/import/names.js';
+import {
+  forgetUninvoiced,
+  noteOutgoingWordings,
+  refreshNames,
+} from '../../models/import/names.js';
 import {dropSignedLines, readFileTotals} from '../../models/import/signs.js';
 import {gatherInvoices, loadStagedFile} from '../../models/import/staging.js';
 import {
@@ -94,6 +98,7 @@ export async function storeFile(
   onProgress({step: 'summing'});
   const importedAt = now().toISOString();
   await finishSalesChange(tx, {source, refreshedAt: importedAt});
+  await forgetUninvoiced(tx);
   await rememberChoices(tx, file.headersKey, choicesToRemember(file, summary));
   const {id} = await recordImport(tx, {source, importedAt, user, summary});
   await recordAudit(tx, {
