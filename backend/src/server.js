@@ -13,6 +13,9 @@ const IDLE_SWEEP_MS = 50;
 // Longer than a proxy's usual minute, so that the proxy is the side to hang up.
 const KEEP_ALIVE_MS = 65000;
 
+// Filters travel in the address, and the most that they allow pass Node's 16 kB.
+const HTTP_OPTIONS = {maxHeaderSize: 256 * 1024};
+
 const LISTEN_PROBLEMS = {
   EADDRINUSE: ({host, port}) =>
     `Port ${port} on ${host} is already in use. Stop the program that uses it, or set another PORT.`,
@@ -25,7 +28,8 @@ async function createListener({host, tls, trustProxy}, app) {
   if (tls) {
     try {
       const cert = await readFile(tls.certFile);
-      return https.createServer({cert, key: await readFile(tls.keyFile)}, app);
+      const key = await readFile(tls.keyFile);
+      return https.createServer({...HTTP_OPTIONS, cert, key}, app);
     } catch (error) {
       throw new UserError(
         `TLS_CERT and TLS_KEY must name a PEM certificate and its key: ${error.message}`,
@@ -37,7 +41,7 @@ async function createListener({host, tls, trustProxy}, app) {
       `HOST ${host} reaches beyond this machine, where passwords must not travel unencrypted. Set TLS_CERT and TLS_KEY, or set TRUST_PROXY behind a proxy that provides HTTPS.`,
     );
   }
-  return http.createServer(app);
+  return http.createServer(HTTP_OPTIONS, app);
 }
 
 // Requests under way may finish, and their connections close as they do.

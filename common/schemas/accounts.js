@@ -3,7 +3,7 @@ import {AUDIT_TOPICS} from '../audit.js';
 import {foldCode} from '../codes.js';
 import {ROLES} from '../roles.js';
 import {CODE_DIGITS, isLongEnough, minPasswordLength} from '../signIn.js';
-import {code, email, oneOf, text} from './fields.js';
+import {code, email, ignoring, oneOf, recordId, text} from './fields.js';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_ASSIGNED_CODES = 1000;
@@ -84,9 +84,16 @@ const accountFields = {
   managedRepCodes: codes,
   areas: codes,
   active: Joi.boolean().strict(),
-  // Both come with a listed user, so a script may send them back.
-  id: Joi.any().strip(),
-  mfaRequired: Joi.any().strip(),
+  ...ignoring(
+    'id',
+    'mfaRequired',
+    'state',
+    'hasPassword',
+    'lastSignInAt',
+    'lockedUntil',
+    'invitation',
+    'invitationExpiresAt',
+  ),
 };
 
 export const accountChangesSchema = Joi.object(accountFields);
@@ -123,13 +130,13 @@ export const fittedToRole = account => ({
 });
 
 export const accountIdSchema = Joi.object({
-  id: Joi.string()
-    .pattern(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i)
-    .messages({'string.pattern.base': 'id must be the id of an account'}),
+  id: recordId.messages({
+    'string.pattern.base': 'id must be the id of an account',
+  }),
 });
 
 export const auditQuerySchema = Joi.object({
-  topic: oneOf(AUDIT_TOPICS),
+  topic: oneOf(AUDIT_TOPICS).empty(''),
   q: code.allow(''),
-  cursor: Joi.number().integer().min(1),
+  cursor: Joi.number().integer().min(1).empty(''),
 });

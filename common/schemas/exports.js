@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import {EXPORT_FORMATS} from '../exportFormats.js';
-import {email, oneOf, text} from './fields.js';
+import {email, ignoring, oneOf, text} from './fields.js';
 import {compareQuery, linesQuery, reportQuery} from './reports.js';
 import {teamQuery} from './team.js';
 
@@ -8,12 +8,10 @@ export const MAX_RECIPIENTS = 10;
 const MAX_NOTE_LENGTH = 2000;
 
 // An export is always whole, so a screen's paging does not apply to it.
-const ignored = Joi.any().strip();
-
 const SPECS = {
-  report: reportQuery.keys({limit: ignored}),
+  report: reportQuery.keys(ignoring('limit')),
   compare: compareQuery,
-  lines: linesQuery.keys({cursor: ignored}),
+  lines: linesQuery.keys(ignoring('cursor')),
   team: teamQuery,
 };
 
@@ -60,6 +58,15 @@ export const exportRequest = Joi.object({
   spec: spec.required(),
   recipients: recipients.empty(null).default([]),
   note,
+  ...ignoring(
+    'id',
+    'ownerId',
+    'status',
+    'error',
+    'delivered',
+    'createdAt',
+    'fileName',
+  ),
 });
 
 export const idempotencyKey = Joi.object({

@@ -20,11 +20,23 @@ const textThat = (isRight, message) =>
     isRight(text) ? text : helpers.message(`{{#label}} ${message}`),
   );
 
-// PostgreSQL cannot store the NUL character.
+// PostgreSQL can store neither the NUL character nor half a surrogate pair.
+const isStorable = value =>
+  [...value].every(char => char !== '\0' && !/^[\ud800-\udfff]$/.test(char));
+
 export const text = textThat(
-  value => !value.includes('\0'),
-  'must not contain a NUL character',
+  isStorable,
+  'must not contain a NUL or a broken character',
 ).trim();
+
+export const recordId = Joi.string().pattern(
+  /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i,
+);
+
+// Fields that a call takes and drops, such as those that only the server sets,
+// so that a record can be sent back as it was received.
+export const ignoring = (...names) =>
+  Object.fromEntries(names.map(name => [name, Joi.any().strip()]));
 
 export const code = text.max(MAX_CODE_LENGTH);
 
@@ -54,7 +66,7 @@ export const filters = Joi.object(
   ),
 );
 
-export function rangeProblem({from, to}) {
+function rangeProblem({from, to}) {
   if (from > to) {
     return 'from must not be after to';
   }

@@ -17,7 +17,7 @@ const columnMap = Joi.object(
 });
 
 // Unlike a report's period, this one may span any number of years.
-export const replacePeriod = Joi.object({
+const replacePeriod = Joi.object({
   from: day.required().label('The first day to replace'),
   to: day.required().label('The last day to replace'),
 }).custom((period, helpers) =>

@@ -12,7 +12,7 @@ const FromText = Joi.extend(
     base: groupings,
     coerce: {
       from: 'string',
-      method: text => ({value: text === '' ? [] : text.split(',')}),
+      method: text => ({value: text === '' ? [] : text.split(/, */)}),
     },
   },
   {
@@ -46,7 +46,7 @@ const FromText = Joi.extend(
   },
 );
 
-export const period = FromText.period();
+const period = FromText.period();
 
 const figureQuery = range.keys({
   metric: metric.default('netSales'),
@@ -55,8 +55,10 @@ const figureQuery = range.keys({
 
 export const reportQuery = figureQuery.keys({
   groupBy: FromText.groupings().default([]),
-  sort: Joi.string().valid(...SORTS),
-  limit: Joi.number().integer().min(1).max(MAX_REPORT_ROWS),
+  sort: Joi.string()
+    .valid(...SORTS)
+    .empty(''),
+  limit: Joi.number().integer().min(1).max(MAX_REPORT_ROWS).empty(''),
 });
 
 export const linesQuery = figureQuery.keys({

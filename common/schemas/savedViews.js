@@ -1,7 +1,14 @@
 import Joi from 'joi';
-import {filters, groupings, metric, periodSpec, text} from './fields.js';
+import {
+  filters,
+  groupings,
+  ignoring,
+  metric,
+  periodSpec,
+  text,
+} from './fields.js';
 
-export const MAX_VIEW_NAME_LENGTH = 60;
+const MAX_VIEW_NAME_LENGTH = 60;
 
 const NAME_RULE = `A name needs 1 to ${MAX_VIEW_NAME_LENGTH} characters.`;
 
@@ -13,22 +20,22 @@ const name = text.max(MAX_VIEW_NAME_LENGTH).messages({
 
 export const viewName = Joi.object({name: name.required()});
 
+const SET_BY_SERVER = ignoring('id', 'ownerId', 'createdAt', 'updatedAt');
+
 export const newView = viewName.keys({
+  ...SET_BY_SERVER,
   metric: metric.required(),
   groupings: groupings.default([]),
   periodSpec: periodSpec.required(),
   filters: filters.default({}),
 });
 
-// Takes a name alone or a whole view, and ignores what only the server sets.
+// Takes a name alone or a whole view.
 export const viewEdit = Joi.object({
   name,
   metric,
   groupings,
   periodSpec,
   filters,
-  id: Joi.any().strip(),
-  ownerId: Joi.any().strip(),
-  createdAt: Joi.any().strip(),
-  updatedAt: Joi.any().strip(),
+  ...SET_BY_SERVER,
 });

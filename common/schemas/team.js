@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import {foldCode} from '../codes.js';
 import {MAX_GOAL_CENTS, MAX_PLACEMENTS_TARGET} from '../goals.js';
-import {code, quarter} from './fields.js';
+import {code, ignoring, quarter} from './fields.js';
 
 const MAX_GOALS_AT_ONCE = 1000;
 
@@ -25,7 +25,7 @@ export const raisePercent = Joi.number().greater(-100).max(1000);
 // The `updatedAt` of the goal that a change is based on.
 const basedOn = Joi.string().isoDate();
 
-export const teamQuery = Joi.object({quarter});
+export const teamQuery = Joi.object({quarter: quarter.empty('')});
 
 export const repQuery = teamQuery.keys({repCode: code.required()});
 
@@ -37,7 +37,7 @@ export const placementsQuery = repQuery.keys({
   cursor: Joi.number().integer().min(0).empty('').default(0),
 });
 
-export const goalsQuery = Joi.object({quarter, repCode: code});
+export const goalsQuery = teamQuery.keys({repCode: code.empty('')});
 
 export const repQuarter = Joi.object({
   repCode: code.required(),
@@ -50,19 +50,18 @@ export const goalPlanQuery = Joi.object({
   percent: raisePercent.default(0),
 });
 
+const SET_BY_SERVER = ['id', 'setBy', 'setByName'];
+
 export const newGoal = repQuarter.keys({
+  ...ignoring(...SET_BY_SERVER, 'updatedAt'),
   netSalesTarget: netSalesTarget.required(),
   placementsTarget,
 });
 
-// Takes a whole Goal back, and ignores what only the server may set.
 export const goalEdit = newGoal.keys({
   repCode: code,
   quarter,
   updatedAt: basedOn,
-  id: Joi.any().strip(),
-  setBy: Joi.any().strip(),
-  setByName: Joi.any().strip(),
 });
 
 export const goalRemoval = Joi.object({updatedAt: basedOn});
@@ -76,6 +75,7 @@ export const teamGoals = Joi.object({
       netSalesTarget: netSalesTarget.allow(null).required(),
       placementsTarget,
       updatedAt: basedOn.allow(null),
+      ...ignoring(...SET_BY_SERVER, 'quarter'),
     })
     .max(MAX_GOALS_AT_ONCE)
     .unique((a, b) => foldCode(a.repCode) === foldCode(b.repCode))
