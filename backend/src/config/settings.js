@@ -15,7 +15,7 @@ export function addressOf({host, port, tls}) {
   return `${scheme}://${isIPv6(name) ? `[${name}]` : name}:${port}`;
 }
 
-export function readSettings(env) {
+export function readSettings(env = process.env) {
   const given = validated(variables, {...env});
   const listener = {
     host: given.HOST,
@@ -48,5 +48,5 @@ export function loadSettings() {
   if (error && error.code !== 'ENOENT') {
     throw error;
   }
-  return readSettings(process.env);
+  return readSettings();
 }

@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {rm, writeFile} from 'node:fs/promises';
+import {mkdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {earlier} from '../../../../common/days.js';
 import {
@@ -53,7 +53,9 @@ async function importUpToToday(context) {
   const from = latestInvoiceDate
     ? earlier(latestInvoiceDate, to)
     : quarterPeriod(shiftQuarters(quarterOf(to), -QUARTERS_OF_SALES)).from;
-  const file = path.join(context.settings.dataDir, 'sample-invoices.csv');
+  const {dataDir} = context.settings;
+  await mkdir(dataDir, {recursive: true, mode: 0o700});
+  const file = path.join(dataDir, 'sample-invoices.csv');
   await writeFile(file, sampleCsv({from, to}));
   try {
     await importFile(context, file);
