@@ -21,7 +21,7 @@ export const monthPeriod = month => ({
   to: monthEnd(`${month}-01`),
 });
 
-export const yearPeriod = year => ({
+const yearPeriod = year => ({
   from: `${year}-01-01`,
   to: `${year}-12-31`,
 });

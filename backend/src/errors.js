@@ -17,6 +17,9 @@ export class UserError extends Error {
 export const forbidden = () =>
   new UserError(MESSAGES.forbidden, {status: 403, code: 'forbidden'});
 
+// The database refused for a missing privilege, or by a policy.
+export const isRefusedByDatabase = error => error.code === '42501';
+
 export const unavailable = message =>
   new UserError(message, {status: 503, code: 'unavailable'});
 

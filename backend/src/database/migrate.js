@@ -1,12 +1,11 @@
 import {fileURLToPath} from 'node:url';
 import Postgrator from 'postgrator';
-import {UserError} from '../errors.js';
+import {UserError, isRefusedByDatabase} from '../errors.js';
 import {takeLock} from './locks.js';
 
 export const VERSION_TABLE = 'schema_version';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations/', import.meta.url));
-const INSUFFICIENT_PRIVILEGE = '42501';
 const UNKNOWN_ROLE = '22023';
 
 const migrator = tx =>
@@ -33,7 +32,7 @@ export async function refuseNewerFormat(tx, subject, format) {
 }
 
 function explainRefusal(error) {
-  if (error.code !== INSUFFICIENT_PRIVILEGE) {
+  if (!isRefusedByDatabase(error)) {
     throw error;
   }
   throw new UserError(

@@ -1,12 +1,10 @@
-import {UserError, forbidden} from '../errors.js';
-
-const INSUFFICIENT_PRIVILEGE = '42501';
+import {UserError, forbidden, isRefusedByDatabase} from '../errors.js';
 
 function asUserError(error) {
   if (error instanceof UserError) {
     return error;
   }
-  if (error.code === INSUFFICIENT_PRIVILEGE) {
+  if (isRefusedByDatabase(error)) {
     return forbidden();
   }
   // The parser's own message would quote the body, which may hold a password.

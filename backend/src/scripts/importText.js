@@ -5,7 +5,7 @@ import {
   unusedHeaders,
 } from '../../../common/importFields.js';
 import {CELL_TYPES} from '../services/exports/files/cellTypes.js';
-import {printable} from './reportText.js';
+import {printable} from './printable.js';
 
 const STEPS = {
   checking: 'checking invoices',

@@ -4,9 +4,7 @@ import {METRICS} from '../../../common/metrics.js';
 import {CELL_TYPES, cellText} from '../services/exports/files/cellTypes.js';
 import {column, spanText, totalRow} from '../services/exports/tables/parts.js';
 import {figureCells, figureColumns} from '../services/exports/tables/report.js';
-
-// An imported name must not move the cursor or recolour the terminal.
-export const printable = text => text.replace(/\p{Cc}/gu, ' ');
+import {printable} from './printable.js';
 
 function tableText(columns, rows) {
   const grid = [

@@ -25,7 +25,7 @@ const EDGE_DAYS = [2023, 2024, 2025].flatMap(year =>
 // fc.integer favours its bounds, and these should spread evenly.
 const evenly = max => fc.noBias(fc.nat(max));
 
-export const anyDay = fc.oneof(
+const anyDay = fc.oneof(
   fc.constantFrom(...EDGE_DAYS),
   evenly(1200).map(days => shiftDays('2022-10-01', days)),
 );

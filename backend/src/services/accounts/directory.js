@@ -1,7 +1,6 @@
+import {compareLabels} from '../../../../common/sorting.js';
 import {usersWithStanding} from '../../models/users.js';
 import {lockEnd} from './lockout.js';
-
-const byName = new Intl.Collator('en', {numeric: true});
 
 function stateOf({active, hasPassword}, lockedUntil) {
   if (!active) {
@@ -30,7 +29,7 @@ function asListed(row, at) {
 export const listAccounts = async (tx, at) =>
   (await usersWithStanding(tx))
     .map(row => asListed(row, at))
-    .sort((a, b) => byName.compare(a.name, b.name));
+    .sort((a, b) => compareLabels(a.name, b.name));
 
 export async function listedAccount(tx, id, at) {
   const [row] = await usersWithStanding(tx, id);

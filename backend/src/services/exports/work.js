@@ -1,4 +1,4 @@
-import {UserError} from '../../errors.js';
+import {UserError, isRefusedByDatabase} from '../../errors.js';
 import {insertFile} from '../../models/exportJobs.js';
 import {markMailing, removeFileOf} from '../../models/exportQueue.js';
 import {writeFile} from './files/index.js';
@@ -7,7 +7,6 @@ import {readExportTable} from './tables/index.js';
 
 const FILE_LIFE_MS = 24 * 60 * 60 * 1000;
 const MAX_ATTEMPTS = 3;
-const POLICY_REFUSED = '42501';
 
 const accessChanged = () =>
   new UserError('Your access changed while this export was being prepared.');
@@ -47,7 +46,7 @@ async function storeFile({db, now}, job, file) {
       {readOnly: false},
     )
     .catch(error => {
-      throw error.code === POLICY_REFUSED ? accessChanged() : error;
+      throw isRefusedByDatabase(error) ? accessChanged() : error;
     });
 }
 

@@ -1,7 +1,6 @@
-import Joi from 'joi';
 import {foldCode} from '../../../../common/codes.js';
 import {takeLock} from '../../database/locks.js';
-import {UserError, forbidden} from '../../errors.js';
+import {UserError} from '../../errors.js';
 import {recordAudit} from '../../models/audit.js';
 import {
   findGoal,
@@ -10,9 +9,8 @@ import {
   removeGoal,
   storeGoal,
 } from '../../models/goals.js';
+import {ownRecord} from '../ownRecords.js';
 import {byRepKey, readRep, readRoster, requireRepInScope} from './roster.js';
-
-const goalId = Joi.string().guid({separator: '-', wrapper: false});
 
 // Goals change rarely, so one lock keeps every check true until its write.
 const lockGoals = tx => takeLock(tx, 'goals');
@@ -63,13 +61,9 @@ async function replaceGoal(tx, before, after, at) {
   return null;
 }
 
-// A goal outside the caller's scope and one that does not exist look alike.
 async function goalToChange(tx, id, updatedAt) {
   await lockGoals(tx);
-  const goal = goalId.validate(id).error ? null : await findGoal(tx, id);
-  if (!goal) {
-    throw forbidden();
-  }
+  const goal = await ownRecord(id, () => findGoal(tx, id));
   if (isStale(goal, updatedAt)) {
     throw staleError(goal.repCode, {current: goal});
   }

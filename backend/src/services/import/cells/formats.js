@@ -2,7 +2,7 @@ import {BadValue, quoted} from '../refusals.js';
 
 // A cell's readings are {value} when it has one meaning, and otherwise
 // {byChoice}: its meaning under each date order or decimal mark that it fits.
-export function provenChoice(readings) {
+function provenChoice(readings) {
   const fitting = Object.keys(readings?.byChoice ?? {});
   return fitting.length === 1 ? fitting[0] : undefined;
 }

@@ -32,7 +32,7 @@ function headersOf(cells) {
 }
 
 // "Amount (USD)" and "Cost (LCY)" lose their currency, unless it is foreign.
-export const headerWord = (text, currency) =>
+const headerWord = (text, currency) =>
   squashed(
     text
       .replace(new RegExp(`(\\b|_)(in )?(${currency}|LCY)\\b`, 'i'), '')

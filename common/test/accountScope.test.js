@@ -1,4 +1,4 @@
-import {describeScope} from './accountScope.js';
+import {describeScope} from '../accountScope.js';
 
 const manager = (...managedRepCodes) => ({role: 'manager', managedRepCodes});
 
