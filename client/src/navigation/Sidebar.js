@@ -19,7 +19,7 @@ function activeTabOf(stackState) {
 
 function Sidebar({state, navigation}) {
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, bottom, left} = useSafeAreaInsets();
   const {user, company} = useSession();
   const open = screen =>
     navigation.navigate(ROUTES.tabs, {screen, merge: true}, {pop: true});
@@ -27,7 +27,10 @@ function Sidebar({state, navigation}) {
     <View
       role="navigation"
       aria-label={STRINGS.mainMenu}
-      style={[styles.sidebar, {paddingTop: top, paddingBottom: bottom}]}>
+      style={[
+        styles.sidebar,
+        {paddingTop: top, paddingBottom: bottom, marginLeft: left},
+      ]}>
       <Row gap="md" style={styles.company}>
         <IconSquare name="poll" />
         <Text variant="section" numberOfLines={3} style={styles.name}>

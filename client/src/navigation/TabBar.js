@@ -63,7 +63,14 @@ export function TabBar({state, navigation, insets}) {
     <View
       role="navigation"
       aria-label={STRINGS.mainMenu}
-      style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
       <View role="tablist" style={styles.tabs}>
         {tabsFor(user).map(({name, tab}) => (
           <TabButton

@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import {getStateFromPath} from '@react-navigation/native';
 import {periodText} from '../../../common/periods.js';
 import {ROUTES} from '../constants/routes';
 import {STACK_SCREENS, TABS} from './screens';
@@ -48,9 +49,20 @@ const pathsOf = screens =>
     ]),
   );
 
+// Back, and the sidebar, then lead to the tab that the screen belongs to.
+function withItsTab(state) {
+  const [tabs, opened] = state?.routes ?? [];
+  const under = STACK_SCREENS.find(({name}) => name === opened?.name)?.under;
+  return under
+    ? {...state, routes: [{...tabs, state: {routes: [{name: under}]}}, opened]}
+    : state;
+}
+
 export const linking = {
   enabled: Platform.OS === 'web',
   prefixes: [],
+  getStateFromPath: (path, config) =>
+    withItsTab(getStateFromPath(path, config)),
   config: {
     path: 'app',
     initialRouteName: ROUTES.tabs,

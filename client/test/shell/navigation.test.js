@@ -52,6 +52,18 @@ test("a report's address gives back its params, whatever their characters", () =
   );
 });
 
+test.each([
+  ['/app/team/R1', ROUTES.team],
+  ['/app/goals', ROUTES.team],
+  ['/app/users', ROUTES.settings],
+  ['/app/imports', ROUTES.settings],
+  ['/app/report', undefined],
+])('the address %s puts %s under its screen', (path, tab) => {
+  const {routes} = linking.getStateFromPath(path, linking.config);
+  expect(routes).toHaveLength(2);
+  expect(routes[0].state?.routes[0].name).toBe(tab);
+});
+
 test('a failing keystore leaves the token unstored, and stops nothing', async () => {
   await tokenStorage.clear();
   EncryptedStorage.setItem.mockRejectedValueOnce(new Error('No keystore'));

@@ -8,7 +8,7 @@ import {ForgotPasswordScreen} from '../../screens/signIn/ForgotPassword/ForgotPa
 import {SetPasswordScreen} from '../../screens/signIn/SetPassword/SetPasswordScreen';
 import {SignInScreen} from '../../screens/signIn/SignIn/SignInScreen';
 
-const ability = 'administer';
+const FOR_ADMINS = {under: ROUTES.settings, ability: 'administer'};
 
 export const ACCOUNT_SCREENS = [
   {
@@ -33,24 +33,30 @@ export const ACCOUNT_SCREENS = [
     name: ROUTES.changePassword,
     component: ChangePasswordScreen,
     path: 'change-password',
+    under: ROUTES.settings,
   },
   {
     name: ROUTES.adminUsers,
     component: AdminUsersScreen,
     path: 'users',
-    ability,
+    ...FOR_ADMINS,
   },
-  {name: ROUTES.newUser, component: NewUserScreen, path: 'users/new', ability},
+  {
+    name: ROUTES.newUser,
+    component: NewUserScreen,
+    path: 'users/new',
+    ...FOR_ADMINS,
+  },
   {
     name: ROUTES.adminUser,
     component: AdminUserScreen,
     path: 'users/:id',
-    ability,
+    ...FOR_ADMINS,
   },
   {
     name: ROUTES.auditLog,
     component: AuditLogScreen,
     path: 'audit-log',
-    ability,
+    ...FOR_ADMINS,
   },
 ];

@@ -6,6 +6,7 @@ export const IMPORT_SCREENS = [
     name: ROUTES.imports,
     component: ImportsScreen,
     path: 'imports',
+    under: ROUTES.settings,
     ability: 'administer',
   },
 ];

@@ -8,6 +8,7 @@ import {TEAM_SCREENS} from './team';
 
 // A screen is {name, component, path}, and may have:
 //   tab       {title, icon}, which makes it a tab
+//   under     the tab beneath it when it is opened by address; else the first
 //   ability   what the role must be able to do (common/roles.js)
 //   access    'signedOut' or 'anyone'; otherwise it needs a sign-in
 const SCREENS = [

@@ -17,18 +17,21 @@ export const TEAM_SCREENS = [
     name: ROUTES.rep,
     component: RepScreen,
     path: 'team/:repCode',
+    under: ROUTES.team,
     ability: 'viewTeam',
   },
   {
     name: ROUTES.teamGoals,
     component: TeamGoalsScreen,
     path: 'goals',
+    under: ROUTES.team,
     ability: 'setGoals',
   },
   {
     name: ROUTES.goalEditor,
     component: GoalEditorScreen,
     path: 'goals/:repCode',
+    under: ROUTES.team,
     ability: 'setGoals',
   },
 ];
