@@ -41,6 +41,10 @@ export function useExportMail(onLate) {
     mutationFn: mail,
     onSuccess: (_, {recipients}) =>
       isMounted.current || onLate(EXPORT_STRINGS.sent(recipients), 'positive'),
-    onError: ({message}) => isMounted.current || onLate(message, 'negative'),
+    // Signing out ends the polling, not the mail, so there is nothing to tell.
+    onError: ({kind, message}) =>
+      isMounted.current ||
+      kind === 'unauthorized' ||
+      onLate(message, 'negative'),
   });
 }

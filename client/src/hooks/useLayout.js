@@ -11,6 +11,8 @@ export function useLayout() {
     fontScale,
     // The page's width in units that shrink as the user's text grows.
     textRoom: pageWidth / fontScale,
+    // Large text on a phone: what stands side by side should stack.
+    isCramped: pageWidth / fontScale < SIZE.crampedBelow,
   };
 }
 

@@ -11,13 +11,13 @@ export function useTeamLinks() {
   return useMemo(() => {
     const opener = route => params => navigation.navigate(route, params);
     return {
-      // Without a rep, the lines of everyone whom the user may see.
-      lines: ({from, to}, repCode) =>
+      // Of one rep's code or several; with none, the lines of everyone whom the user may see.
+      lines: ({from, to}, reps) =>
         navigation.navigate(ROUTES.lines, {
           metric: 'netSales',
           from,
           to,
-          filters: repCode ? {rep: [repCode]} : {},
+          filters: reps ? {rep: [reps].flat()} : {},
         }),
       rep: opener(ROUTES.rep),
       invoice: opener(ROUTES.invoice),

@@ -2,7 +2,8 @@ import {MESSAGES} from '../../../../common/messages.js';
 import {STRINGS} from '../../constants/strings/shared';
 
 // A proxy answers these when the server behind it is down.
-const GATEWAY_STATUSES = [502, 503, 504];
+const GATEWAY_TIMEOUT = 504;
+const GATEWAY_STATUSES = [502, 503, GATEWAY_TIMEOUT];
 
 function kindOf(status, code) {
   if (!status || (GATEWAY_STATUSES.includes(status) && !code)) {
@@ -22,10 +23,11 @@ const FALLBACK_MESSAGES = {
 // `kind` is unreachable (timeouts too), unauthorized, forbidden, refused or
 // server. `message` is always fit to show.
 export class ApiError extends Error {
-  constructor({status, body} = {}) {
+  constructor({status, body, timedOut = status === GATEWAY_TIMEOUT} = {}) {
     const kind = kindOf(status, body?.error);
     super(body?.message ?? FALLBACK_MESSAGES[kind] ?? STRINGS.serverFailed);
     this.kind = kind;
+    this.timedOut = timedOut;
     this.status = status;
     this.code = body?.error;
     this.field = body?.field;

@@ -38,7 +38,7 @@ async function request(method, path, {query, headers, ...options}) {
       headers: {...authHeaders(), ...headers},
       ...options,
     })
-    .catch(() => ({}));
+    .catch(({timedOut}) => ({timedOut}));
   if (answer.status < 400) {
     return answer.body;
   }

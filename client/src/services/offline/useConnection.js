@@ -33,7 +33,9 @@ export function useConnection(queryClient) {
       setReachable(true);
       queryClient.refetchQueries({
         type: 'active',
-        predicate: ({state}) => state.error?.kind === 'unreachable',
+        // What timed out waits for Retry, or a slow server would be asked forever.
+        predicate: ({state: {error}}) =>
+          error?.kind === 'unreachable' && !error.timedOut,
       });
     };
     const probe = () => api.get(ENDPOINTS.health).then(recover, () => {});
