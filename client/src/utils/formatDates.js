@@ -1,5 +1,20 @@
 const DAY = {day: 'numeric', month: 'short', year: 'numeric'};
 
+const MOMENT = {...DAY, hour: 'numeric', minute: '2-digit'};
+
+// An older phone may not know the company's zone. It then shows UTC, and says so.
+function momentFormat(timeZone, locale) {
+  const inZone = (zone, suffix) => {
+    const format = new Intl.DateTimeFormat(locale, {...MOMENT, timeZone: zone});
+    return timestamp => format.format(new Date(timestamp)) + suffix;
+  };
+  try {
+    return inZone(timeZone, '');
+  } catch {
+    return inZone('UTC', ' UTC');
+  }
+}
+
 export function dateFormats(timeZone, locale) {
   // A calendar day is read and written in UTC, so no zone can move it.
   const calendarFormat = options => {
@@ -15,12 +30,6 @@ export function dateFormats(timeZone, locale) {
   };
   const day = calendarFormat(DAY);
   const dayInYear = calendarFormat({day: 'numeric', month: 'short'});
-  const moment = new Intl.DateTimeFormat(locale, {
-    ...DAY,
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone,
-  });
 
   return {
     day,
@@ -28,7 +37,7 @@ export function dateFormats(timeZone, locale) {
     weekday: calendarFormat({weekday: 'short'}),
     month: monthFormat({month: 'short', year: 'numeric'}),
     monthName: monthFormat({month: 'short'}),
-    dateTime: timestamp => moment.format(new Date(timestamp)),
+    dateTime: momentFormat(timeZone, locale),
     period({from, to}) {
       if (from === to) {
         return day(from);

@@ -68,3 +68,8 @@ test("days stay put in any zone, and moments are in the company's", () => {
 test('an axis has round ticks that hold zero and every value', () => {
   expect(axisOf([-30, null, 140]).ticks).toEqual([-50, 0, 50, 100, 150]);
 });
+
+test('a zone that the device does not know gives times in UTC, and says so', () => {
+  const {dateTime} = dateFormats('Nowhere/Unknown', 'en-GB');
+  expect(dateTime('2026-03-01T23:30:00Z')).toBe('1 Mar 2026, 23:30 UTC');
+});
