@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {startServer} from '../../backend/src/server.js';
 import {openCompany} from '../../backend/test/support/company.js';
 import {signedIn} from '../../backend/test/support/users.js';
@@ -52,7 +53,7 @@ export async function openApp({env, now} = {}) {
       await browser.close();
       await stop();
       await company.close();
-      expect(crashes).toEqual([]);
+      assert.deepEqual(crashes, []);
     },
   };
 }

@@ -118,6 +118,7 @@ export const SIZE = {
   touch: 44,
   control: 56,
   sidebar: 240,
+  crampedBelow: 300,
   wideFrom: 992,
   sheet: 520,
   form: 720,

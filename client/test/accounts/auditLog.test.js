@@ -18,7 +18,11 @@ const entries = [
     actor,
   ],
   ['goal_deleted', {repKey: 'r1', before: targets(100), after: null}, actor],
-  ['import_finished', {lines: 12000, total: -5000}, null],
+  [
+    'import_finished',
+    {lines: 12000, replaced: 0, total: -5000, removedTotal: 1250},
+    null,
+  ],
   [
     'export_requested',
     {

@@ -34,6 +34,20 @@ test('a phone shows past imports, and points to the browser for new ones', async
   expect(screen.getByText('$23.50')).toBeTruthy();
 });
 
+test('a past import leads to the report of its dates', async () => {
+  const {navigation} = await open('admin', {
+    status: 200,
+    body: {imports: [NIGHTLY]},
+  });
+  fireEvent.press(await screen.findByText('nightly.csv'));
+  fireEvent.press(await screen.findByText('Report on these dates'));
+  await screen.findByText('Net sales by month');
+  expect(navigation.getCurrentRoute().params.periodSpec).toEqual({
+    from: NIGHTLY.from,
+    to: NIGHTLY.to,
+  });
+});
+
 test('others than admins are told that they have no access', async () => {
   const {requests} = await open('analyst', {status: 403, body: {}});
   expect(screen.getByText("You don't have access to this data.")).toBeTruthy();

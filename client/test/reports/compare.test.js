@@ -22,7 +22,7 @@ test('shows four sections with counts and totals, and the bridge between the per
     ['Lost', '-$300.00', 'Corner Market'],
   ]) {
     const section = within(screen.getByLabelText(name));
-    for (const text of ['1 customer', total, customer]) {
+    for (const text of ['1 customer', total, customer, 'Change (USD)']) {
       expect(section.getByText(text)).toBeVisible();
     }
     await button(`${name}: ${total}`);

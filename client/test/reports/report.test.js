@@ -138,3 +138,9 @@ test('large text gives each amount a labelled line of its own', async () => {
     'Current$2,290.00',
   );
 });
+
+test('marks no column as sorted while a second grouping by month leads the order', async () => {
+  await openReport({groupings: ['customer', 'month']});
+  await tap('Sort by Current');
+  expect(await button('Current, sorted descending')).toBeVisible();
+});

@@ -33,10 +33,19 @@ describe('Team', () => {
       '1 of 4',
       '7.5% of goal',
       /evenly over the quarter's 91 calendar days. By Apr 14 \(the newest invoice\), day 14, \$1,540.00 is due/,
-      'Counts the 2 of 3 reps with a goal, who sold $750.00.',
+      'The goal covers 2 of 3 reps',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  test('opens the lines of the reps who have a goal', async () => {
+    const {navigation} = await openTeam();
+    await press(/^Sold by the 2 of 3 reps with a goal \$750\.00/);
+    await screen.findByText(/^\d+ invoice lines$/);
+    expect(navigation.getCurrentRoute().params.filters).toEqual({
+      rep: ['R1', 'R2'],
+    });
   });
 
   test('sorts by any column, and keeps reps without a goal last', async () => {

@@ -1,5 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SIZE, SPACE} from '../../constants/theme';
+import {useLayout} from '../../hooks/useLayout';
 import {Icon} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
@@ -10,6 +11,7 @@ const MARKS = {
 };
 
 export function ChoiceRow({title, detail, role = 'radio', isChosen, ...props}) {
+  const {isCramped} = useLayout();
   return (
     <Touchable
       role={role}
@@ -21,16 +23,17 @@ export function ChoiceRow({title, detail, role = 'radio', isChosen, ...props}) {
         size={22}
         color={isChosen ? 'link' : 'muted'}
       />
-      <Text style={styles.title}>{title}</Text>
-      {detail ? (
-        <Text
-          variant="caption"
-          color="muted"
-          align="right"
-          style={styles.detail}>
-          {detail}
-        </Text>
-      ) : null}
+      <View style={[styles.texts, !isCramped && styles.beside]}>
+        <Text style={!isCramped && styles.texts}>{title}</Text>
+        {detail ? (
+          <Text
+            variant="caption"
+            color="muted"
+            style={!isCramped && styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -44,6 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
   },
-  title: {flex: 1},
-  detail: {maxWidth: '52%'},
+  texts: {flex: 1},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md},
+  detail: {maxWidth: '58%', textAlign: 'right'},
 });

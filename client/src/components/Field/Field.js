@@ -39,13 +39,14 @@ export function InputBox({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
+  const ring = invalid ? colors.danger : colors.link;
   return (
     <View
       style={[
         styles.box,
         boxStyle,
-        isFocused && styles.focused,
-        invalid && styles.invalid,
+        (isFocused || invalid) && {borderColor: ring},
+        isFocused && {boxShadow: `0 0 0 1px ${ring}`},
       ]}>
       {icon && <Icon name={icon} color="muted" style={styles.icon} />}
       <TextInput
@@ -102,8 +103,6 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  focused: {borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}`},
-  invalid: {borderColor: colors.danger},
   icon: {marginLeft: SPACE.md},
   input: {
     flex: 1,

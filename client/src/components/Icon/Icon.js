@@ -15,12 +15,13 @@ export function Icon({name, size = 20, color = 'ink', style}) {
   );
 }
 
-// The coloured square that leads a row. `accent` is one of the solid colours.
-export function IconSquare({name, accent = 'blue'}) {
+// The coloured square that leads a row, with an icon or else `children`.
+// `accent` is one of the solid colours.
+export function IconSquare({name, accent = 'blue', children}) {
   const backgroundColor = useColors().solid[accent];
   return (
-    <View style={[useStyles().square, {backgroundColor}]}>
-      <Icon name={name} color="onSolid" />
+    <View aria-hidden style={[useStyles().square, {backgroundColor}]}>
+      {children ?? <Icon name={name} color="onSolid" />}
     </View>
   );
 }

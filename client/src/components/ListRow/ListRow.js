@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {SIZE, SPACE} from '../../constants/theme';
+import {useLayout} from '../../hooks/useLayout';
 import {themedStyles} from '../../hooks/useTheme';
 import {Icon, IconSquare} from '../Icon/Icon';
 import {Text} from '../Text/Text';
@@ -20,13 +21,19 @@ export function ListRow({
   children,
 }) {
   const styles = useStyles();
+  const {isCramped} = useLayout();
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, divider && styles.divider]}>
       <Body style={styles.body} {...(onPress && {onPress: () => onPress()})}>
-        {icon ? <IconSquare name={icon} accent={accent} /> : leading}
+        {icon && !isCramped ? (
+          <IconSquare name={icon} accent={accent} />
+        ) : (
+          leading
+        )}
         <View style={styles.texts}>
           <Text variant="strong">{title}</Text>
+          {value && isCramped ? <Text digits>{value}</Text> : null}
           {subtitle ? (
             <Text variant="caption" color="muted">
               {subtitle}
@@ -34,7 +41,7 @@ export function ListRow({
           ) : null}
           {children}
         </View>
-        {value ? (
+        {value && !isCramped ? (
           <Text digits align="right" style={styles.value}>
             {value}
           </Text>

@@ -60,7 +60,15 @@ export function NoGoalCard({action}) {
   );
 }
 
-export function GoalCard({title, target, standing, clock, note, action}) {
+export function GoalCard({
+  title,
+  target,
+  standing,
+  clock,
+  note,
+  action,
+  children,
+}) {
   const format = useFormat();
   const {today} = useSession();
   return (
@@ -89,6 +97,7 @@ export function GoalCard({title, target, standing, clock, note, action}) {
           />
         ))}
       </Row>
+      {children}
       {standing.pace && (
         <Text variant="caption" color="muted">
           {paceMethod(format, standing, clock, today)}

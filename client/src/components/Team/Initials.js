@@ -1,7 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {RADIUS} from '../../constants/theme';
-import {useColors} from '../../hooks/useTheme';
-import {Text} from '../index';
+import {IconSquare, Text} from '../index';
 
 // Not green, orange or red, which tell how a rep stands.
 const ACCENTS = ['blue', 'purple', 'teal', 'indigo'];
@@ -20,22 +17,11 @@ const accentOf = code =>
   ];
 
 export function Initials({rep: {name, repCode}}) {
-  const backgroundColor = useColors().solid[accentOf(repCode)];
   return (
-    <View aria-hidden style={[styles.square, {backgroundColor}]}>
+    <IconSquare accent={accentOf(repCode)}>
       <Text variant="strong" color="onSolid" maxFontSizeMultiplier={1.2}>
         {initialsOf(name)}
       </Text>
-    </View>
+    </IconSquare>
   );
 }
-
-const styles = StyleSheet.create({
-  square: {
-    width: 40,
-    height: 40,
-    borderRadius: RADIUS.field,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

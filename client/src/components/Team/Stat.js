@@ -32,7 +32,11 @@ export function Stat({
     ) : null;
   return (
     <Frame
-      style={[styles.stat, label && {minWidth: LEAST_WIDTH * fontScale}, style]}
+      style={[
+        styles.stat,
+        label && [styles.labelled, {minWidth: LEAST_WIDTH * fontScale}],
+        style,
+      ]}
       {...(onPress && {
         label: `${visible}, ${purpose}`,
         onPress: () => onPress(),
@@ -74,4 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.chip,
   },
+  // Figures in a row stay level when one label takes two lines.
+  labelled: {alignSelf: 'flex-end'},
 });

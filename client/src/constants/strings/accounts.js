@@ -167,5 +167,6 @@ export const AUDIT = {
     netSalesTarget: 'Goal',
     placementsTarget: 'Placements',
     total: 'Net sales',
+    removedTotal: 'Net sales removed',
   },
 };

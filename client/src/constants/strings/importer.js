@@ -57,6 +57,7 @@ export const IMPORTS = {
   replaceOff: 'No',
   keepStored: 'Do not replace a period',
   past: 'Past imports',
+  openReport: 'Report on these dates',
   noPast: 'Nothing has been imported yet.',
   commandLine: 'Command line',
 };

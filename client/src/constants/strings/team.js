@@ -40,7 +40,9 @@ export const TEAM_STRINGS = {
   newItemsNote: 'items new to a customer',
   targetNote: 'against the target',
   linesOf: subject => `invoice lines of ${subject}`,
-  withoutRep: amount => `The total includes ${amount} invoiced without a rep.`,
+  withoutRep: 'Included, invoiced without a rep',
+  noRep: 'no rep',
+  goalCovers: (withGoal, all) => `The goal covers ${withGoal} of ${all} reps`,
 
   statuses: {
     met: 'Goal met',
@@ -66,8 +68,9 @@ export const TEAM_STRINGS = {
     `Pace spreads the goal evenly over the quarter's ${days} calendar days. By ${asOf}, day ${daysElapsed}, ${expected} is due: the mark on the bar. ${counted(daysLeft, 'day')} to go.`,
   newestInvoice: day => `${day} (the newest invoice)`,
   earlyDays: 'This early, one invoice can change it.',
-  countsOnly: (withGoal, all, amount) =>
-    `Counts the ${withGoal} of ${all} reps with a goal, who sold ${amount}.`,
+  countsOnly: (withGoal, all) =>
+    `Sold by the ${withGoal} of ${all} reps with a goal`,
+  thoseReps: 'those reps',
   setBy: (name, when) => `Set by ${name}, ${when}`,
   setGoal: 'Set goal',
   setGoals: 'Set goals',

@@ -1,4 +1,4 @@
-import {Badge, Text} from '../../components';
+import {Badge, Row, Text} from '../../components';
 import {LINES} from '../../constants/strings/reports';
 import {useFormat} from '../../hooks/useFormat';
 import {unbroken} from '../../utils/textWidth';
@@ -14,8 +14,8 @@ export function LineFlags({line}) {
   );
 }
 
-// A line's quantity, then the amounts named in `fields`.
-export function LineFacts({line, fields}) {
+// A line's quantity, then the amounts named in `fields`, then its flags.
+export function LineFootnote({line, fields}) {
   const format = useFormat();
   const facts = [
     LINES.qty(format.number(line.qty), line.unit),
@@ -24,8 +24,14 @@ export function LineFacts({line, fields}) {
     ),
   ];
   return (
-    <Text variant="caption" color="muted">
-      {facts.map(unbroken).join(' · ')}
-    </Text>
+    <Row wrap spread>
+      {' '}
+      <Text variant="caption" color="muted">
+        {facts.map(unbroken).join(' · ')}
+      </Text>
+      <Row gap="xs">
+        <LineFlags line={line} />
+      </Row>
+    </Row>
   );
 }

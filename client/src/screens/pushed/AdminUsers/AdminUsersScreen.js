@@ -84,7 +84,6 @@ export function AdminUsersScreen({navigation}) {
             <AccountRow
               account={item}
               scope={scopeOf(item)}
-              divider={index > 0}
               onPress={() =>
                 navigation.navigate(ROUTES.adminUser, {id: String(item.id)})
               }
@@ -124,7 +123,8 @@ export function AdminUsersScreen({navigation}) {
           onClose={() => setReviewing(false)}
           onIssue={({repCode, name}) => {
             setReviewing(false);
-            issue({repCode, name});
+            // A rep whom no file has named is labelled by the code.
+            issue({repCode, name: name === repCode ? '' : name});
           }}
         />
       )}

@@ -43,7 +43,7 @@ export function AuditLogScreen({route}) {
         data: entries,
         renderItem: ({item, index}) => (
           <CardSlice first={index === 0} last={index === entries.length - 1}>
-            <AuditRow entry={item} divider={index > 0} />
+            <AuditRow entry={item} />
           </CardSlice>
         ),
         ListFooterComponent: query.hasNextPage && (

@@ -25,7 +25,7 @@ function doerOf({actor, subject, details}) {
   return !details.address && AUDIT.commandLine;
 }
 
-export function AuditRow({entry, divider}) {
+export function AuditRow({entry}) {
   const {at, action, subject} = entry;
   const format = useFormat();
   const {isWide} = useLayout();
@@ -45,7 +45,6 @@ export function AuditRow({entry, divider}) {
     <ListRow
       {...(MARKS[action] ?? MARKS[topicOf(action)])}
       title={AUDIT_ACTIONS[action] ?? action}
-      divider={divider}
       trailing={isWide && when}>
       {subject && <Text>{subject}</Text>}
       {details !== '' && (

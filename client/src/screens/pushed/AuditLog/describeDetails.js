@@ -2,7 +2,7 @@ import {topicOf} from '../../../../../common/audit.js';
 import {ROLES} from '../../../../../common/roles.js';
 import {AUDIT} from '../../../constants/strings/accounts';
 
-const AMOUNTS = ['total', 'netSalesTarget'];
+const AMOUNTS = ['total', 'removedTotal', 'netSalesTarget'];
 
 const isBlank = value => (value ?? '').length === 0;
 
@@ -39,7 +39,17 @@ const exportDetails = ({filters, isRetry, ...details}) => ({
   attempt: isRetry ? AUDIT.retry : null,
 });
 
-const FLATTENERS = {goal: goalDetails, export: exportDetails};
+// Of an import's many counts, those at zero say nothing.
+const importDetails = details =>
+  Object.fromEntries(
+    Object.entries(details).filter(([, value]) => value !== 0),
+  );
+
+const FLATTENERS = {
+  import: importDetails,
+  goal: goalDetails,
+  export: exportDetails,
+};
 
 // An entry's details on one line. A value of {from, to} is a change.
 export function describeDetails({action, details}, format) {

@@ -1,7 +1,8 @@
 import {skippedText} from '../../../../../common/importFields.js';
-import {Banner, Row, Stack, Text} from '../../../components';
+import {Banner, Stack} from '../../../components';
 import {IMPORTS} from '../../../constants/strings/importer';
 import {useFormat} from '../../../hooks/useFormat';
+import {FactRow} from '../../shared/FactRow';
 
 // The figures to tie to the ledger, of a preview or of a past import.
 export function ImportSummary({summary}) {
@@ -24,17 +25,12 @@ export function ImportSummary({summary}) {
       {Object.entries(facts)
         .filter(([, text]) => text)
         .map(([name, text]) => (
-          <Row key={name} gap="md">
-            <Text color="muted">{IMPORTS.summary[name]}</Text>
-            <Stack grow>
-              <Text
-                digits
-                align="right"
-                variant={name === 'netTotal' ? 'section' : 'body'}>
-                {text}
-              </Text>
-            </Stack>
-          </Row>
+          <FactRow
+            key={name}
+            label={IMPORTS.summary[name]}
+            value={text}
+            isTotal={name === 'netTotal'}
+          />
         ))}
       {summary.notes.map(note => (
         <Banner key={note} tone="warning" message={note} />

@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {GROUPINGS} from '../../../../../common/groupings.js';
 import {
   CachedBanner,
@@ -6,7 +5,6 @@ import {
   HeroCard,
   ListRow,
   QueryState,
-  Row,
   Stack,
   Text,
   shownData,
@@ -23,7 +21,8 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useInvoice} from '../../../hooks/useSales';
 import {themedStyles} from '../../../hooks/useTheme';
 import {Columns, fillsColumn} from '../../shared/Columns';
-import {LineFacts, LineFlags} from '../../shared/LineParts';
+import {FactRow} from '../../shared/FactRow';
+import {LineFootnote} from '../../shared/LineParts';
 import {NamedAmount} from '../../shared/NamedAmount';
 import {TablePage} from '../../shared/table/TablePage';
 
@@ -85,17 +84,12 @@ function InvoiceLine({line, isSought}) {
         amount={format.money(line.netAmount)}>
         {line.description}
       </NamedAmount>
-      <Row spread>
-        <View style={styles.grow}>
-          {line.sku ? (
-            <Text
-              variant="caption"
-              color="muted">{`${line.sku} · ${line.brand}`}</Text>
-          ) : null}
-          <LineFacts line={line} fields={fields} />
-        </View>
-        <LineFlags line={line} />
-      </Row>
+      {line.sku ? (
+        <Text
+          variant="caption"
+          color="muted">{`${line.sku} · ${line.brand}`}</Text>
+      ) : null}
+      <LineFootnote line={line} fields={fields} />
     </Stack>
   );
 }
@@ -115,19 +109,13 @@ function Totals({totals}) {
         .map(field => {
           const isNet = field === 'netAmount';
           return (
-            <Row key={field} spread wrap style={isNet && styles.net}>
-              <Text
-                variant={isNet ? 'section' : 'body'}
-                color={isNet ? 'ink' : 'muted'}>
-                {TOTAL_LABELS[field]}
-              </Text>
-              <Text
-                variant={isNet ? 'section' : 'body'}
-                color={isNet ? 'link' : 'ink'}
-                digits>
-                {format.money(totals[field])}
-              </Text>
-            </Row>
+            <FactRow
+              key={field}
+              label={TOTAL_LABELS[field]}
+              value={format.money(totals[field])}
+              isTotal={isNet}
+              style={isNet && styles.net}
+            />
           );
         })}
     </Card>
@@ -142,7 +130,6 @@ export function InvoiceScreen({route: {params}}) {
     <TablePage
       title={INVOICE.types[invoice?.type ?? 'sale']}
       rows={lines}
-
       renderRow={line => (
         <InvoiceLine
           line={line}
@@ -166,8 +153,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.chart.current,
     paddingLeft: SPACE.lg - 3,
   },
-
-  grow: {flex: 1},
   totals: {marginTop: SPACE.md},
   net: {paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.hairline},
 }));

@@ -5,7 +5,7 @@ import {LINES} from '../../../constants/strings/reports';
 import {SIZE, SPACE} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
 import {unbroken} from '../../../utils/textWidth';
-import {LineFacts, LineFlags} from '../../shared/LineParts';
+import {LineFlags, LineFootnote} from '../../shared/LineParts';
 import {NamedAmount} from '../../shared/NamedAmount';
 
 // The last of a metric's fields is the one that its figure sums.
@@ -28,12 +28,7 @@ function LineCard({line, fields}) {
       <Text variant="caption" color="muted">
         {line.customerName}
       </Text>
-      <Row wrap spread>
-        <LineFacts line={line} fields={fields.slice(0, -1)} />
-        <Row gap="xs">
-          <LineFlags line={line} />
-        </Row>
-      </Row>
+      <LineFootnote line={line} fields={fields.slice(0, -1)} />
     </Stack>
   );
 }

@@ -12,8 +12,14 @@ const LONGEST_RATIO = '-1,000.0 pts';
 
 const headingOf = column => ({column, label: REPORT_COLUMNS[column]});
 
-// The order that the server gives unasked.
-const defaultSort = groupBy => (groupBy[0] === 'month' ? 'label' : '-current');
+// The order that the server gives unasked. Months lead it, so no column
+// describes it when they are the second grouping.
+function defaultSort([first, second]) {
+  if (second === 'month') {
+    return '';
+  }
+  return first === 'month' ? 'label' : '-current';
+}
 
 // A report's answer as the header, rows and row renderer of a TablePage.
 export function useReportTable({

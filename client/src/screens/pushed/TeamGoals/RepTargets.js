@@ -21,7 +21,7 @@ const FIELDS = [
 // One rep's part of the team's form.
 export const RepTargets = memo(({rep, index, control, hasConflict}) => {
   const format = useFormat();
-  const {isWide} = useLayout();
+  const {isWide, isCramped} = useLayout();
   const Parts = isWide ? Row : Stack;
   return (
     <Card>
@@ -37,9 +37,11 @@ export const RepTargets = memo(({rep, index, control, hasConflict}) => {
         <View style={isWide && styles.past}>
           <PastSales rep={rep} />
         </View>
-        <Row style={[styles.fields, isWide && styles.wideFields]}>
+        <Stack
+          gap="sm"
+          style={[!isCramped && styles.fields, isWide && styles.wideFields]}>
           {FIELDS.map(({name, label, inputMode}) => (
-            <View key={name} style={styles[name]}>
+            <View key={name} style={!isCramped && styles[name]}>
               <FormField
                 control={control}
                 name={`goals.${index}.${name}`}
@@ -50,7 +52,7 @@ export const RepTargets = memo(({rep, index, control, hasConflict}) => {
               />
             </View>
           ))}
-        </Row>
+        </Stack>
       </Parts>
       {hasConflict && (
         <Banner tone="warning" message={conflictText(format, rep.goal)} />
@@ -62,7 +64,7 @@ export const RepTargets = memo(({rep, index, control, hasConflict}) => {
 const styles = StyleSheet.create({
   person: {flex: 2},
   past: {flex: 3.6},
-  fields: {alignItems: 'flex-start'},
+  fields: {flexDirection: 'row'},
   wideFields: {flex: 2.8},
   netSalesTarget: {flex: 1.7},
   placementsTarget: {flex: 1},

@@ -5,16 +5,9 @@ import {
   VALIDATION_OPTIONS,
   range,
 } from '../../../../../common/schemas/fields.js';
-import {
-  Banner,
-  Button,
-  Field,
-  Row,
-  Sheet,
-  Stack,
-  Text,
-} from '../../../components';
+import {Banner, Button, Field, Sheet, Stack, Text} from '../../../components';
 import {PERIODS, REPORTS} from '../../../constants/strings/reports';
+import {useLayout} from '../../../hooks/useLayout';
 import {RangeCalendar} from './RangeCalendar';
 
 const ENDS = ['from', 'to'];
@@ -24,6 +17,7 @@ const withFieldLabels = message =>
   message.replace(/\b(from|to)\b/g, end => PERIODS[end]);
 
 export function RangeSheet({period, onApply, onClose}) {
+  const {isCramped} = useLayout();
   const [draft, setDraft] = useState(period);
   const [focusDay, setFocusDay] = useState(period.from);
   const [wasApplied, setApplied] = useState(false);
@@ -60,9 +54,9 @@ export function RangeSheet({period, onApply, onClose}) {
         </>
       }
       onClose={onClose}>
-      <Row gap="md" style={styles.fields}>
+      <Stack style={!isCramped && styles.beside}>
         {ENDS.map(end => (
-          <Stack key={end} grow>
+          <Stack key={end} grow={!isCramped}>
             <Field
               label={PERIODS[end]}
               value={draft[end]}
@@ -78,7 +72,7 @@ export function RangeSheet({period, onApply, onClose}) {
             />
           </Stack>
         ))}
-      </Row>
+      </Stack>
       <Stack gap="xs">
         <Text variant="caption" color="muted" align="center" role="status">
           {awaitsLastDay ? PERIODS.pickLast : PERIODS.pickFirst}
@@ -94,4 +88,4 @@ export function RangeSheet({period, onApply, onClose}) {
   );
 }
 
-const styles = StyleSheet.create({fields: {alignItems: 'flex-start'}});
+const styles = StyleSheet.create({beside: {flexDirection: 'row'}});

@@ -13,9 +13,13 @@ export function TableTools({rowCount, facts, withCurrency, search, setSearch}) {
   const caption = [...facts, withCurrency && company.currency]
     .filter(Boolean)
     .join(' · ');
+  const hasSearch = rowCount > MOST_ROWS_WITHOUT_SEARCH || search !== '';
+  if (!hasSearch && !caption) {
+    return null;
+  }
   return (
     <Stack gap="sm" style={isWide && styles.row}>
-      {(rowCount > MOST_ROWS_WITHOUT_SEARCH || search !== '') && (
+      {hasSearch && (
         <Stack style={isWide && styles.search}>
           <SearchBox
             label={REPORTS.searchRows}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {periodDays} from '../../../../../common/periods.js';
-import {Banner, Icon, Row, Text, Touchable} from '../../../components';
+import {Banner, Icon, Row, Stack, Text, Touchable} from '../../../components';
 import {
   COMPARE,
   DAY_NOUN,
@@ -9,6 +9,7 @@ import {
 } from '../../../constants/strings/reports';
 import {SIZE, SPACE, cardSurface} from '../../../constants/theme';
 import {useFormat} from '../../../hooks/useFormat';
+import {useLayout} from '../../../hooks/useLayout';
 import {themedStyles} from '../../../hooks/useTheme';
 import {unbroken} from '../../../utils/textWidth';
 import {PeriodSheet} from '../../shared/periods/PeriodSheet';
@@ -23,16 +24,17 @@ const wholeDates = period => period.split(' – ').map(unbroken).join(' – ');
 export function PeriodPair({specs, periods, onChange}) {
   const styles = useStyles();
   const format = useFormat();
+  const {isCramped} = useLayout();
   const [editing, setEditing] = useState(null);
   const [daysA, daysB] = [periods.a, periods.b].map(periodDays);
   return (
     <>
-      <Row gap="md" style={styles.pair}>
+      <Stack style={!isCramped && styles.pair}>
         {Object.entries(SIDES).map(([side, label]) => (
           <Touchable
             key={side}
             label={`${label}: ${presetLabel(specs[side])}, ${format.period(periods[side])}`}
-            style={styles.period}
+            style={[styles.period, !isCramped && styles.half]}
             onPress={() => setEditing(side)}>
             <Row spread>
               <Text variant="label" color="link">
@@ -46,7 +48,7 @@ export function PeriodPair({specs, periods, onChange}) {
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </Stack>
       {daysA !== daysB && (
         <Banner
           tone="warning"
@@ -70,10 +72,10 @@ export function PeriodPair({specs, periods, onChange}) {
 }
 
 const useStyles = themedStyles(colors => ({
-  pair: {alignItems: 'stretch'},
+  pair: {flexDirection: 'row'},
+  half: {flex: 1},
   period: {
     ...cardSurface(colors),
-    flex: 1,
     minHeight: SIZE.control,
     gap: 2,
     paddingHorizontal: SPACE.md,

@@ -5,6 +5,7 @@ import {
 } from '../../../../../common/figures.js';
 import {LINES} from '../../../constants/strings/reports';
 import {useFormat} from '../../../hooks/useFormat';
+import {useSession} from '../../../hooks/useSession';
 import {trendOf} from '../../../utils/trend';
 import {TableHeader} from '../../shared/table/TableHeader';
 import {TableRow} from '../../shared/table/TableRow';
@@ -25,9 +26,11 @@ export function useSubjectShape(answer, share) {
 }
 
 export function SubjectHeader({shape, noun}) {
+  const {currency} = useSession().company;
+  const isBare = shape.moneyStyle === 'amount';
   const cells = Object.entries(COLUMNS).map(([column, label]) => ({
     column,
-    label,
+    label: isBare && column === 'change' ? `${label} (${currency})` : label,
   }));
   return <TableHeader shape={shape} name={{label: noun.label}} cells={cells} />;
 }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {can} from '../../../../../common/roles.js';
 import {
   Button,
   CachedBanner,
@@ -12,6 +13,8 @@ import {
 } from '../../../components';
 import {LatestQuarterBanner} from '../../../components/Team/LatestQuarterBanner';
 import {QuarterPicker} from '../../../components/Team/QuarterPicker';
+import {ROUTES} from '../../../constants/routes';
+import {REPORTS} from '../../../constants/strings/reports';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
 import {SPACE} from '../../../constants/theme';
 import {useLayout} from '../../../hooks/useLayout';
@@ -48,7 +51,7 @@ function RepsHeading({team: {quarter, total}, children}) {
   );
 }
 
-function TeamPage({role}) {
+function TeamPage({user, navigation}) {
   const {isWide} = useLayout();
   const {quarter, setQuarter} = useQuarter();
   const [sort, setSort] = useState(DEFAULT_SORT);
@@ -75,7 +78,11 @@ function TeamPage({role}) {
         empty={{
           icon: 'account-group-outline',
           message: TEAM_STRINGS.noReps,
-          hint: TEAM_STRINGS.noRepsHint[role],
+          hint: TEAM_STRINGS.noRepsHint[user.role],
+          action: can(user, 'administer') && {
+            title: REPORTS.importInvoices,
+            onPress: () => navigation.navigate(ROUTES.imports),
+          },
         }}>
         {() => (
           <>
@@ -95,12 +102,12 @@ function TeamPage({role}) {
   );
 }
 
-export function TeamScreen() {
-  const {role, repCode} = useSession().user;
-  return role === 'rep' ? (
-    <RepPage repCode={repCode} isOwn />
+export function TeamScreen({navigation}) {
+  const {user} = useSession();
+  return user.role === 'rep' ? (
+    <RepPage repCode={user.repCode} isOwn />
   ) : (
-    <TeamPage role={role} />
+    <TeamPage user={user} navigation={navigation} />
   );
 }
 

@@ -1,6 +1,8 @@
-import {Figures, Text, Tile} from '../../../components';
+import {MAX_FILTER_KEYS} from '../../../../../common/limits.js';
+import {Figures, Row, Text, Tile} from '../../../components';
 import {GoalCard, NoGoalCard} from '../../../components/Team/GoalCard';
 import {SalesHero} from '../../../components/Team/SalesHero';
+import {SalesStat} from '../../../components/Team/Stat';
 import {gapText} from '../../../components/Team/standing';
 import {STRINGS} from '../../../constants/strings/shared';
 import {TEAM_STRINGS} from '../../../constants/strings/team';
@@ -37,7 +39,7 @@ function placementsNote(format, {total, placementsProvisional}) {
 export function TeamSummary({team}) {
   const format = useFormat();
   const links = useTeamLinks();
-  const {quarter, clock, total} = team;
+  const {quarter, clock, total, reps} = team;
   return (
     <>
       <Figures>
@@ -51,6 +53,11 @@ export function TeamSummary({team}) {
                 format.shortMoney(total.netSalesTarget),
                 gapText(format, total),
               )}
+            </Text>
+          )}
+          {total.status && total.repsWithGoal < reps.length && (
+            <Text variant="caption" color="onSolid">
+              {TEAM_STRINGS.goalCovers(total.repsWithGoal, reps.length)}
             </Text>
           )}
         </SalesHero>
@@ -69,9 +76,14 @@ export function TeamSummary({team}) {
         />
       </Figures>
       {total.netSalesWithoutRep !== 0 && (
-        <Text variant="caption" color="muted">
-          {TEAM_STRINGS.withoutRep(format.money(total.netSalesWithoutRep))}
-        </Text>
+        <Row>
+          <SalesStat
+            label={TEAM_STRINGS.withoutRep}
+            of={TEAM_STRINGS.noRep}
+            cents={total.netSalesWithoutRep}
+            onPress={() => links.lines(clock, [''])}
+          />
+        </Row>
       )}
       {!total.status && (
         <NoGoalCard
@@ -88,23 +100,29 @@ export function TeamSummary({team}) {
 }
 
 export function TeamGoalCard({team: {clock, total, reps}}) {
-  const format = useFormat();
+  const links = useTeamLinks();
+  const codes = reps.filter(rep => rep.goal).map(rep => rep.repCode);
   return (
     total.status && (
       <GoalCard
         title={TEAM_STRINGS.teamGoal}
         target={total.netSalesTarget}
         standing={total}
-        clock={clock}
-        note={
-          total.repsWithGoal < reps.length &&
-          TEAM_STRINGS.countsOnly(
-            total.repsWithGoal,
-            reps.length,
-            format.money(total.netSalesWithGoal),
-          )
-        }
-      />
+        clock={clock}>
+        {codes.length < reps.length && (
+          <Row>
+            <SalesStat
+              label={TEAM_STRINGS.countsOnly(codes.length, reps.length)}
+              of={TEAM_STRINGS.thoseReps}
+              cents={total.netSalesWithGoal}
+              onPress={
+                codes.length <= MAX_FILTER_KEYS &&
+                (() => links.lines(clock, codes))
+              }
+            />
+          </Row>
+        )}
+      </GoalCard>
     )
   );
 }
