@@ -61,7 +61,7 @@ test('the log puts entries into words, pages on, and filters by topic', async ()
     'Role: Sales rep → Analyst · Rep code: R1 → none',
     'Goal: $1,000.00 → $2,500.50',
     'Goal: $1.00 · Placements: 5',
-    /^Lines: 12,000 · Net sales: [-−]\$50\.00$/,
+    /^Lines: 12,000 · Net sales: [-−]\$50\.00 · Net sales removed: \$12\.50$/,
     'Format: pdf · Rep: R1, R2',
     'Reason: Wrong code · From: 192.0.2.1',
     /from the command line$/,

@@ -16,7 +16,9 @@ function ConfirmDialog({
 }) {
   return (
     <Overlay centered label={title} onClose={() => onAnswer(false)}>
-      <ScrollView contentContainerStyle={styles.dialog}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.dialog}>
         <Text variant="header" heading={2}>
           {title}
         </Text>
