@@ -9,7 +9,7 @@ export function overflowFinder({table, headers, body}) {
   const wider = body.filter(({cells}) => cells.length > width);
   // Where the last column may be blank, what is pushed out may be blank too.
   const blankTells =
-    fitting.length > wider.length &&
+    fitting.length >= wider.length &&
     fitting.some(({cells}) => !cellText(cells.at(-1)));
   return ({row, cells}) => {
     if (cells.length <= width || table.sheet) {
