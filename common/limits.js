@@ -7,3 +7,9 @@ export const CHART_ROWS = 10;
 export const PAGE_LINES = 100;
 export const MAX_EXPORT_LINES = 50000;
 export const IDLE_HOURS = 8;
+
+const MAX_UPLOAD_MEGABYTES = 200;
+
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 2 ** 20;
+
+export const UPLOAD_TOO_LARGE = `The file is over ${MAX_UPLOAD_MEGABYTES} MB. Compress it with gzip, or load it with "sales-reporting import".`;

@@ -1,5 +1,6 @@
 import Joi from 'joi';
-import {IMPORT_CHOICES, IMPORT_FIELDS} from '../importFields.js';
+import {IMPORT_CHOICES} from '../importChoices.js';
+import {IMPORT_FIELDS} from '../importFields.js';
 import {VALIDATION_OPTIONS, day, text} from './fields.js';
 
 const choices = Object.entries(IMPORT_CHOICES).map(([name, {answers}]) => [

@@ -2,10 +2,7 @@ import {mkdir, readdir, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import multer from 'multer';
-import {
-  MAX_UPLOAD_BYTES,
-  UPLOAD_TOO_LARGE,
-} from '../../../common/importFields.js';
+import {MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE} from '../../../common/limits.js';
 import {UserError} from '../errors.js';
 
 const FORM_BYTES = 2 ** 16;

@@ -1,9 +1,6 @@
-import {
-  IMPORT_CHOICES,
-  problemText,
-  skippedText,
-  unusedHeaders,
-} from '../../../common/importFields.js';
+import {IMPORT_CHOICES} from '../../../common/importChoices.js';
+import {unusedHeaders} from '../../../common/importFields.js';
+import {problemText, skippedText} from '../../../common/importWords.js';
 import {CELL_TYPES} from '../services/exports/files/cellTypes.js';
 import {printable} from './printable.js';
 

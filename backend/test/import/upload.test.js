@@ -1,6 +1,6 @@
 import {readdir} from 'node:fs/promises';
 import path from 'node:path';
-import {MAX_UPLOAD_BYTES} from '../../../common/importFields.js';
+import {MAX_UPLOAD_BYTES} from '../../../common/limits.js';
 import {signedIn} from '../support/users.js';
 import {csv, sharedCompany} from './support.js';
 

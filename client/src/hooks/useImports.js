@@ -1,8 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {
-  MAX_UPLOAD_BYTES,
-  UPLOAD_TOO_LARGE,
-} from '../../../common/importFields.js';
+import {MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE} from '../../../common/limits.js';
 import {ENDPOINTS, api} from '../services/api';
 
 const UPLOAD_TIMEOUT_MS = 30 * 60 * 1000;

@@ -1,5 +1,5 @@
 import {InvalidArgumentError, Option} from 'commander';
-import {IMPORT_CHOICES} from '../../../../common/importFields.js';
+import {IMPORT_CHOICES} from '../../../../common/importChoices.js';
 import {importOptions} from '../../../../common/schemas/imports.js';
 import {UserError, validated} from '../../errors.js';
 import {importFile} from '../../services/import/index.js';

@@ -1,4 +1,4 @@
-import {IMPORT_CHOICES} from '../../../../common/importFields.js';
+import {IMPORT_CHOICES} from '../../../../common/importChoices.js';
 import {UserError} from '../../errors.js';
 
 export const PROBLEMS_LISTED = 50;

@@ -1,4 +1,4 @@
-import {skippedText} from '../../../../../common/importFields.js';
+import {skippedText} from '../../../../../common/importWords.js';
 import {Banner, Stack} from '../../../components';
 import {IMPORTS} from '../../../constants/strings/importer';
 import {useFormat} from '../../../hooks/useFormat';

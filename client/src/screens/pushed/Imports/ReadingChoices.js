@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {IMPORT_CHOICES} from '../../../../../common/importFields.js';
+import {IMPORT_CHOICES} from '../../../../../common/importChoices.js';
 import {Card, IconButton, ListRow} from '../../../components';
 import {IMPORTS} from '../../../constants/strings/importer';
 import {useFormat} from '../../../hooks/useFormat';

@@ -1,4 +1,4 @@
-import {problemText} from '../../../../../common/importFields.js';
+import {problemText} from '../../../../../common/importWords.js';
 import {Banner, ChipChoice, Stack, Text} from '../../../components';
 import {IMPORTS} from '../../../constants/strings/importer';
 import {STRINGS} from '../../../constants/strings/shared';
