@@ -1,13 +1,20 @@
-import {timeoutManager} from '@tanstack/react-query';
-import {configure} from '@testing-library/react-native';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 15000});
 
-// Queries and lists update on timers of their own, which no test can wrap in
-// act(). Tests wait for what they expect instead.
+// Queries tell their components on a timer, which no test can wrap in act().
+notifyManager.setNotifyFunction(notify => {
+  act(notify);
+});
+
+// These two library components set state on private timers. Any other update
+// outside act() is still reported.
+const SELF_UPDATING = ['BottomTabView', 'VirtualizedList'];
 const reportError = console.error;
 console.error = (message, ...rest) =>
-  String(message).includes('not wrapped in act') ||
+  (String(message).includes('not wrapped in act') &&
+    SELF_UPDATING.includes(rest[0])) ||
   reportError(message, ...rest);
 
 // The query cache's timers would keep Jest waiting after the last test.
