@@ -155,6 +155,6 @@ test('the last administrator keeps the role, and may give it up once there is an
 
   await signedIn(app, {role: 'admin'});
   await stepDown();
-  await reachesHome(page);
+  await heading(page, 'Settings').waitFor();
   await admin.http.get('/admin/users').expect(403);
 });
