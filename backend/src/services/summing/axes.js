@@ -25,6 +25,7 @@ export function monthAxis(periods) {
       return {code: month, label: monthLabel(month)};
     }),
     ofSlice: ({block, side}) => block.month - firstMonths[side],
+    differsBySide: true,
   };
 }
 

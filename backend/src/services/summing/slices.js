@@ -65,3 +65,21 @@ export function narrowSlice(slice, column, isWantedId) {
   }
   return {block, costs, side, start, length, kept};
 }
+
+// A period of over a year overlaps its last year. `shared` are the slices of side
+// 0 whose very records are in side 1 too, and `others` leaves both copies out.
+export function splitOverlap(slices) {
+  const firstOfBlock = new Map();
+  const shared = [];
+  const others = new Set(slices);
+  for (const slice of slices) {
+    const first = firstOfBlock.get(slice.block);
+    if (first?.start === slice.start && first.length === slice.length) {
+      shared.push(first);
+      others.delete(first);
+      others.delete(slice);
+    }
+    firstOfBlock.set(slice.block, slice);
+  }
+  return {shared, others};
+}

@@ -1,6 +1,6 @@
 import {GroupTable} from './groupTable.js';
 import {scratchOf} from './scratch.js';
-import {valuesIn} from './slices.js';
+import {splitOverlap, valuesIn} from './slices.js';
 import {countRecords, totalOf} from './totals.js';
 
 const groupScratch = scratchOf(Int32Array);
@@ -93,11 +93,20 @@ export function sumByGroup(slices, axes, figureOf) {
     amounts: amounts(mostGroups).fill(0, 0, mostGroups),
     costs: costs(mostGroups).fill(0, 0, mostGroups),
   }));
+  // One rep's blocks meet the same groups, which then stay in the CPU's cache.
+  const addAll = some =>
+    [...some]
+      .sort((a, b) => a.block.rep - b.block.rep)
+      .forEach(slice => addSlice(slice, steps, table, sides[slice.side]));
+  const {shared, others} = axes.some(axis => axis.differsBySide)
+    ? {shared: [], others: slices}
+    : splitOverlap(slices);
   try {
-    // One rep's blocks meet the same groups, which then stay in the CPU's cache.
-    for (const slice of [...slices].sort((a, b) => a.block.rep - b.block.rep)) {
-      addSlice(slice, steps, table, sides[slice.side]);
+    addAll(shared);
+    for (const sums of ['amounts', 'costs']) {
+      sides[1][sums].set(sides[0][sums].subarray(0, table.count));
     }
+    addAll(others);
   } finally {
     table.clear();
   }
