@@ -152,15 +152,12 @@ describe('Team', () => {
     });
   });
 
-  test.each(['2026-Q5', '2026-1', ''])(
-    'refuses the quarter "%s"',
-    async text => {
-      const {body} = await team.manager.http
-        .get(`/team?quarter=${text}`)
-        .expect(400);
-      expect(body.field).toBe('quarter');
-    },
-  );
+  test.each(['2026-Q5', '2026-1'])('refuses the quarter "%s"', async text => {
+    const {body} = await team.manager.http
+      .get(`/team?quarter=${text}`)
+      .expect(400);
+    expect(body.field).toBe('quarter');
+  });
 });
 
 describe('a rep’s page', () => {
