@@ -1,5 +1,5 @@
 import {useEffect, useState, useSyncExternalStore} from 'react';
-import {onlineManager} from '@tanstack/react-query';
+import {notifyManager, onlineManager} from '@tanstack/react-query';
 import {ENDPOINTS, api} from '../api';
 import {watchNetwork} from './network';
 
@@ -22,7 +22,9 @@ export function useConnection(queryClient) {
         setReachable(action.error?.kind !== 'unreachable');
       }
     };
-    return queryClient.getQueryCache().subscribe(note);
+    return queryClient
+      .getQueryCache()
+      .subscribe(notifyManager.batchCalls(note));
   }, [queryClient]);
 
   useEffect(() => {
