@@ -27,10 +27,11 @@ export async function buildComparison(
   const places = groups.keys;
   const [inA, inB] = groups.figures;
   const changeOf = group => inB[group] - inA[group];
-  const membersOf = name =>
-    [...inA.keys()].filter(
-      group => gainLossClass(inA[group], inB[group]) === name,
-    );
+  const classes = Array.from(inA, (sales, group) =>
+    gainLossClass(sales, inB[group]),
+  );
+  const numbers = [...classes.keys()];
+  const membersOf = name => numbers.filter(group => classes[group] === name);
   const largestChangeFirst = (x, y) =>
     Math.abs(changeOf(y)) - Math.abs(changeOf(x)) || places[x] - places[y];
   const toRow = group => {

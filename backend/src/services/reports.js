@@ -16,21 +16,23 @@ function groupedRows(slices, axes, {metric, groupBy, sort}, limit) {
   const groups = sumByGroup(slices, axes, METRICS[metric].figure);
   const {count, figures, totals, indexOn} = groups;
   const toRow = group => {
-    const entries = axes.map(
-      (axis, level) => axis.entries[indexOn(level, group)],
-    );
+    const {code, label} = axes[0].entries[indexOn(0, group)];
+    const second = axes[1]?.entries[indexOn(1, group)];
     const {current, lastYear, change, changePct} = againstLastYear(
       figures[0][group],
       figures[1][group],
     );
-    const keys = entries.map(entry => entry.code);
-    const labels = entries.map(entry => entry.label);
+    const keys = second ? [code, second.code] : [code];
+    const labels = second ? [label, second.label] : [label];
     return {keys, labels, current, lastYear, change, changePct};
   };
-  const order = sort ? [sort] : [LARGEST_FIRST, groupBy.indexOf('month')];
+  const monthLevel = sort ? -1 : groupBy.indexOf('month');
+  const first = firstGroups(groups, limit, sort ?? LARGEST_FIRST, monthLevel);
+  const holdsTop = !sort && monthLevel < 0 && limit >= CHART_ROWS;
+  const top = holdsTop ? first : firstGroups(groups, CHART_ROWS, LARGEST_FIRST);
   return {
-    rows: firstGroups(groups, limit, ...order).map(toRow),
-    top: firstGroups(groups, CHART_ROWS, LARGEST_FIRST).map(toRow),
+    rows: first.map(toRow),
+    top: top.slice(0, CHART_ROWS).map(toRow),
     rowCount: count,
     totals,
   };

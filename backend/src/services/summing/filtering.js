@@ -2,7 +2,10 @@ import {foldCode} from '../../../../common/codes.js';
 import {seesRep} from '../../../../common/roles.js';
 import {forbidden} from '../../errors.js';
 import {codeAxis} from './axes.js';
-import {narrowSlice} from './slices.js';
+import {narrowSlice} from './narrowing.js';
+
+// These rule out whole blocks, the last of them most cheaply, so they go first.
+const FIRST_FILTERS = ['customer', 'area', 'rep'];
 
 export const activeFilters = filters =>
   Object.entries(filters ?? {}).filter(([, codes]) => codes.length > 0);
@@ -42,7 +45,6 @@ const narrow = (slices, {keepsSlice, column, isWantedId}) =>
 
 export const applyFilters = (slices, filters, directories) =>
   activeFilters(filters)
+    .sort(([a], [b]) => FIRST_FILTERS.indexOf(b) - FIRST_FILTERS.indexOf(a))
     .map(filter => toCondition(filter, directories))
-    // Whole blocks go first, which leaves fewer lines to look at.
-    .sort((a, b) => Boolean(b.keepsSlice) - Boolean(a.keepsSlice))
     .reduce(narrow, slices);

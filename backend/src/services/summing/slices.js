@@ -5,8 +5,6 @@ import {scratchOf} from './scratch.js';
 // number of its period, `side`. They run on from `start`, unless a filter has
 // listed them in `kept`.
 
-const keptScratch = scratchOf(Int32Array);
-
 export function sliceBlocks(blocks, costsOfBlocks, {from, to}, side) {
   const [firstMonth, lastMonth] = [from, to].map(monthNumber);
   const [firstDay, lastDay] = [from, to].map(day => Number(day.slice(8)));
@@ -25,45 +23,28 @@ export function sliceBlocks(blocks, costsOfBlocks, {from, to}, side) {
 
 export const recordAt = ({start, kept}, at) => (kept ? kept[at] : start + at);
 
-// The slice's part of one of its block's columns.
+const GATHERED_AT_ONCE = 3;
+const gatherScratch = new Map(
+  [Int32Array, Float64Array].map(Type => [
+    Type,
+    Array.from({length: GATHERED_AT_ONCE}, () => scratchOf(Type)),
+  ]),
+);
+
+// The slice's part of one of its block's columns. Only the last three are good.
 export function valuesIn({start, length, kept}, column) {
-  if (kept) {
-    const values = new column.constructor(length);
-    for (let at = 0; at < length; at += 1) {
-      values[at] = column[kept[at]];
-    }
-    return values;
+  if (!kept) {
+    return length === column.length
+      ? column
+      : column.subarray(start, start + length);
   }
-  return length === column.length
-    ? column
-    : column.subarray(start, start + length);
-}
-
-function findWanted(found, ids, isWantedId) {
-  let count = 0;
-  for (let at = 0; at < ids.length; at += 1) {
-    if (isWantedId[ids[at]] === 1) {
-      found[count] = at;
-      count += 1;
-    }
-  }
-  return count;
-}
-
-// The records whose id in `column` is marked 1, or null when there are none.
-export function narrowSlice(slice, column, isWantedId) {
-  const {block, costs, side, start} = slice;
-  const found = keptScratch(slice.length);
-  const ids = valuesIn(slice, block.columns[column]);
-  const length = findWanted(found, ids, isWantedId);
-  if (length === 0) {
-    return null;
-  }
-  const kept = new Int32Array(length);
+  const scratches = gatherScratch.get(column.constructor);
+  scratches.push(scratches.shift());
+  const values = scratches[0](length).subarray(0, length);
   for (let at = 0; at < length; at += 1) {
-    kept[at] = recordAt(slice, found[at]);
+    values[at] = column[kept[at]];
   }
-  return {block, costs, side, start, length, kept};
+  return values;
 }
 
 // A period of over a year overlaps its last year. `shared` are the slices of side

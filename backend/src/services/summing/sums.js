@@ -1,3 +1,5 @@
+import {addToSums} from './addToSums.js';
+import {condense} from './condense.js';
 import {GroupTable} from './groupTable.js';
 import {scratchOf} from './scratch.js';
 import {splitOverlap, valuesIn} from './slices.js';
@@ -9,34 +11,12 @@ const SIDE_SCRATCH = [0, 1].map(() => ({
   costs: scratchOf(Float64Array),
 }));
 
-// Reads wait for the scattered writes before them. So groups are found in a loop
-// of their own, and four are read ahead here: each halves the time.
-function addToSums(sums, groups, values) {
-  let at = 0;
-  for (; at + 3 < values.length; at += 4) {
-    const groupA = groups[at];
-    const groupB = groups[at + 1];
-    const groupC = groups[at + 2];
-    const groupD = groups[at + 3];
-    const a = values[at];
-    const b = values[at + 1];
-    const c = values[at + 2];
-    const d = values[at + 3];
-    sums[groupA] += a;
-    sums[groupB] += b;
-    sums[groupC] += c;
-    sums[groupD] += d;
-  }
-  for (; at < values.length; at += 1) {
-    sums[groups[at]] += values[at];
-  }
-}
+const sharedKeyOf = (slice, {perSlice}) =>
+  perSlice.reduce((key, axis) => key + axis.ofSlice(slice) * axis.stride, 0);
 
-function addSlice(slice, {perSlice, perRecord}, table, sums) {
-  const sharedKey = perSlice.reduce(
-    (key, axis) => key + axis.ofSlice(slice) * axis.stride,
-    0,
-  );
+function addSlice(slice, steps, table, sums) {
+  const {perRecord} = steps;
+  const sharedKey = sharedKeyOf(slice, steps);
   if (perRecord.length === 0) {
     const group = table.groupOf(sharedKey);
     const {amount, cost} = totalOf([slice]);
@@ -95,7 +75,7 @@ export function sumByGroup(slices, axes, figureOf) {
   }));
   // One rep's blocks meet the same groups, which then stay in the CPU's cache.
   const addAll = some =>
-    [...some]
+    condense([...some], steps.perRecord, slice => sharedKeyOf(slice, steps))
       .sort((a, b) => a.block.rep - b.block.rep)
       .forEach(slice => addSlice(slice, steps, table, sides[slice.side]));
   const {shared, others} = axes.some(axis => axis.differsBySide)

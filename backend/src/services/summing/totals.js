@@ -8,11 +8,23 @@ function sumOf(values) {
   return sum;
 }
 
+// A whole block's sum is a fact of the block, which never changes.
+const wholeSums = new WeakMap();
+
+function sumIn(slice, column) {
+  if (slice.length < column.length) {
+    return sumOf(valuesIn(slice, column));
+  }
+  let sum = wholeSums.get(column);
+  if (sum === undefined) {
+    sum = sumOf(column);
+    wholeSums.set(column, sum);
+  }
+  return sum;
+}
+
 const overAll = (slices, columnOf) =>
-  slices.reduce(
-    (sum, slice) => sum + sumOf(valuesIn(slice, columnOf(slice))),
-    0,
-  );
+  slices.reduce((sum, slice) => sum + sumIn(slice, columnOf(slice)), 0);
 
 export const countRecords = slices =>
   slices.reduce((count, {length}) => count + length, 0);
