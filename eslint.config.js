@@ -14,7 +14,6 @@ export default [
   {
     ignores: [
       'backend/web/',
-      'bench/work/',
       'client/{android,ios,build}/',
       'e2e/output/',
       'data/',

@@ -12,7 +12,7 @@ const MARGIN = {top: 10, right: 8, bottom: 24, left: 46};
 const DAY_LABEL_ROOM = 90;
 
 // Each names a figure of a day. Lines differ by their dashes, not only by colour.
-export const SERIES = {
+const SERIES = {
   netSales: {color: 'current', width: 3},
   goal: {color: 'goal', width: 2, dashes: '6 5'},
   lastYear: {color: 'previous', width: 2},
